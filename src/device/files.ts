@@ -5,7 +5,6 @@ export interface Files {
   /** Paths of the files directly in a folder, such as "thumbs/a.jpg". None if it is missing. */
   list(folder: string): Promise<string[]>;
   readBytes(path: string): Promise<Uint8Array>;
-  /** Rejects only when the file cannot be read. Bytes that are not UTF-8 do not reject. */
   readText(path: string): Promise<string>;
   /** Replaces the file. Not atomic: a failure can leave part of it behind. */
   write(path: string, contents: string | Uint8Array): Promise<void>;

@@ -14,6 +14,7 @@ const MESSAGES = {
   "settings-failed": "Couldn't open system settings. Open them from your home screen.",
   "newer-format": "A newer Fixstamp saved this data. Update the app to open or change it.",
   "library-unreadable": "Couldn't read your library. Nothing in it was changed.",
+  "prefs-unreadable": "Couldn't open your settings. Changes to them last until the app closes.",
   unexpected: "Something went wrong. Try again.",
 } as const;
 
