@@ -1,0 +1,13 @@
+import { toSingleLine, truncate } from "@/lib/text";
+
+import type { Edits } from "./model";
+
+export const TITLE_LIMIT = 80;
+export const NOTES_LIMIT = 1000;
+
+export function tidyText({ title, notes }: Edits): Pick<Edits, "title" | "notes"> {
+  return {
+    title: truncate(toSingleLine(title), TITLE_LIMIT),
+    notes: truncate(notes.trim(), NOTES_LIMIT),
+  };
+}
