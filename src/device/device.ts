@@ -4,6 +4,7 @@ import type { Viewfinder } from "./camera";
 import type { Cache, Files } from "./files";
 import type { Graphics, Thumbnails } from "./graphics";
 import type { LocationSource } from "./location";
+import type { MapProvider } from "./map";
 import type { Clipboard, Haptics, PhotoLibrary, Sharing } from "./outputs";
 import type { Permissions } from "./permissions";
 import type { System } from "./system";
@@ -12,6 +13,7 @@ import type { System } from "./system";
 export interface Device {
   Viewfinder: Viewfinder;
   location: LocationSource;
+  map: MapProvider;
   permissions: Permissions;
   files: Files;
   cache: Cache;

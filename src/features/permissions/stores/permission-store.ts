@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand";
 
 import type { PermissionName, Permissions, PermissionStatus } from "@/device/permissions";
@@ -20,6 +21,7 @@ export function isAllowed(status: PermissionStatus | null): boolean {
 export function createPermissionStore(permissions: Permissions): PermissionStore {
   const statuses = createStore<Statuses>(() => ({ camera: null, location: null, photos: null }));
   const askedThisRun = new Set<PermissionName>();
+  const oneQuestionAtATime = new Mutex();
 
   async function check(name: PermissionName): Promise<PermissionStatus> {
     const status = await permissions.check(name);
@@ -27,22 +29,24 @@ export function createPermissionStore(permissions: Permissions): PermissionStore
     return status;
   }
 
+  async function askIfNeeded(name: PermissionName): Promise<boolean> {
+    const status = await check(name);
+    if (isAllowed(status)) return true;
+    // Android reports an expired "Only this time" as denied, so a denial is worth one question
+    // per run. The system stays silent where the user really has said no for good.
+    if (status === "denied" && askedThisRun.has(name)) return false;
+    askedThisRun.add(name);
+    const answer = await permissions.request(name);
+    statuses.setState({ [name]: answer });
+    return isAllowed(answer);
+  }
+
   return {
     statuses,
     async refresh() {
       await Promise.all([check("camera"), check("location"), check("photos")]);
     },
-    async ensure(name) {
-      const status = await check(name);
-      if (isAllowed(status)) return true;
-      // Android reports an expired "Only this time" as denied, so a denial is worth one question
-      // per run. The system stays silent where the user really has said no for good.
-      if (status === "denied" && askedThisRun.has(name)) return false;
-      askedThisRun.add(name);
-      const answer = await permissions.request(name);
-      statuses.setState({ [name]: answer });
-      return isAllowed(answer);
-    },
+    ensure: (name) => oneQuestionAtATime.runExclusive(() => askIfNeeded(name)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { sameSettings } from "@/features/stamp/lib/settings";
 import { toSingleLine, truncate } from "@/lib/text";
 
 import type { Edits } from "./model";
@@ -10,4 +11,13 @@ export function tidyText({ title, notes }: Edits): Pick<Edits, "title" | "notes"
     title: truncate(toSingleLine(title), TITLE_LIMIT),
     notes: truncate(notes.trim(), NOTES_LIMIT),
   };
+}
+
+export function sameEdits(first: Edits, second: Edits): boolean {
+  return (
+    first.title === second.title &&
+    first.notes === second.notes &&
+    first.saveToPhotos === second.saveToPhotos &&
+    sameSettings(first.settings, second.settings)
+  );
 }

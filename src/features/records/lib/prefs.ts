@@ -44,8 +44,17 @@ export function fromStoredPrefs(stored: StoredPrefs): Prefs {
   return { ...rest, stamp: stamp ?? DEFAULT_STAMP_SETTINGS };
 }
 
-/** How the editor starts for a new photo. */
-export function defaultEdits({ stamp, timeMode, autoSaveToLibrary }: Prefs): Edits {
+/** In Settings, the time mode stands for the two time toggles. */
+export function newPhotoSettings({
+  stamp,
+  timeMode,
+}: Pick<Prefs, "stamp" | "timeMode">): StampSettings {
   const fields = { ...stamp.fields, localTime: timeMode !== "utc", utc: timeMode !== "local" };
-  return { title: "", notes: "", settings: { ...stamp, fields }, saveToPhotos: autoSaveToLibrary };
+  return { ...stamp, fields };
+}
+
+/** How the editor starts for a new photo. */
+export function defaultEdits(prefs: Prefs): Edits {
+  const saveToPhotos = prefs.autoSaveToLibrary;
+  return { title: "", notes: "", settings: newPhotoSettings(prefs), saveToPhotos };
 }

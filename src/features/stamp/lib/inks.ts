@@ -3,6 +3,14 @@ import { contrast } from "@/lib/color";
 import type { StampSettings } from "./settings";
 import type { TextRole } from "./text-run";
 
+export const TEXT_COLORS = {
+  White: "#FFFFFF",
+  Yellow: "#FFE14D",
+  Green: "#8CF5A6",
+  Blue: "#8FD8FF",
+  Black: "#000000",
+};
+
 const DARK = { plate: "#0C0E12", caveat: "#FFC46B" };
 const LIGHT = { plate: "#FFFFFF", caveat: "#662F00" };
 

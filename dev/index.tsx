@@ -1,0 +1,19 @@
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import canvasKit from "canvaskit-wasm/bin/full/canvaskit.wasm";
+import { registerRootComponent } from "expo";
+
+import { assetUri } from "./fetch-asset";
+import { addSamplesOnce } from "./samples/add-samples";
+import { createStandIns } from "./stand-ins";
+import { Workbench } from "./Workbench";
+
+async function start(): Promise<void> {
+  await LoadSkiaWeb({ locateFile: () => assetUri(canvasKit) });
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Skia binds to CanvasKit as it loads.
+  const { Skia } = require("@shopify/react-native-skia");
+  const { device, controls, disk } = await createStandIns(Skia);
+  if (new URLSearchParams(location.search).has("samples")) await addSamplesOnce(device);
+  registerRootComponent(() => <Workbench device={device} controls={controls} disk={disk} />);
+}
+
+void start();

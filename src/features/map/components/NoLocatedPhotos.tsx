@@ -1,0 +1,18 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { EmptyState } from "@/components/EmptyState";
+
+import { MapCard } from "./MapCard";
+
+export function NoLocatedPhotos(): ReactNode {
+  return (
+    <MapCard>
+      <EmptyState
+        title="No located photos"
+        body="Each photo taken with a fix gets a pin here."
+        action={{ label: "Capture", onPress: () => router.navigate("/") }}
+      />
+    </MapCard>
+  );
+}

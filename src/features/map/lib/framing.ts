@@ -1,0 +1,56 @@
+import type { Position, Region } from "@/lib/geo";
+import type { Size } from "@/lib/size";
+
+import {
+  latitudeAt,
+  limitZoom,
+  northingOf,
+  shows,
+  toViewport,
+  type Viewport,
+  wrapLongitude,
+  zoomToSpan,
+} from "./viewport";
+
+/** A few streets across: how close the map goes for a single place. */
+export const STREET_ZOOM = 16;
+
+// Room for the pins themselves, and for the controls that float over the map.
+const MARGIN = { x: 48, y: 130 };
+const WHOLE_WORLD: Viewport = { lat: 12, lon: -20, zoom: 1.9 };
+
+/** The closest view that holds every position, but no closer than `maxZoom`. */
+export function frame(positions: Position[], size: Size, maxZoom: number = STREET_ZOOM): Viewport {
+  if (positions.length === 0) return WHOLE_WORLD;
+  const { west, span } = narrowestArc(positions);
+  const north = northingOf(positions.reduce((most, { lat }) => Math.max(most, lat), -90));
+  const south = northingOf(positions.reduce((least, { lat }) => Math.min(least, lat), 90));
+  const zoom = Math.min(
+    zoomToSpan(span, Math.max(size.width / 2, size.width - 2 * MARGIN.x)),
+    zoomToSpan(north - south, Math.max(size.height / 2, size.height - 2 * MARGIN.y)),
+    maxZoom,
+  );
+  return {
+    lat: latitudeAt((north + south) / 2),
+    lon: wrapLongitude(west + span / 2),
+    zoom: limitZoom(zoom, size),
+  };
+}
+
+/** The last region, unless it would show none of the photos. */
+export function openingView(last: Region | null, positions: Position[], size: Size): Viewport {
+  const view = last && toViewport(last, size);
+  return view && positions.some((each) => shows(view, each, size)) ? view : frame(positions, size);
+}
+
+/** The arc that holds every longitude is what the widest gap between two of them leaves over. */
+function narrowestArc(positions: Position[]): { west: number; span: number } {
+  const longitudes = Float64Array.from(positions, ({ lon }) => lon).sort();
+  let previous = (longitudes[longitudes.length - 1] ?? 0) - 360;
+  let widest = { gap: -1, endsAt: 0 };
+  for (const lon of longitudes) {
+    if (lon - previous > widest.gap) widest = { gap: lon - previous, endsAt: lon };
+    previous = lon;
+  }
+  return { west: widest.endsAt, span: Math.max(0, 360 - widest.gap) };
+}

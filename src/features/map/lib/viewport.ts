@@ -1,0 +1,102 @@
+import { geoMercator, type GeoProjection } from "d3-geo";
+
+import type { Position, Region } from "@/lib/geo";
+import type { Size } from "@/lib/size";
+
+/** At zoom 0 the world is this many points wide, and each level doubles that. */
+export const WORLD_POINTS = 256;
+export const MAX_ZOOM = 19;
+
+// Beyond the usual 85°, so that photos from near the poles still have a place.
+const MAX_LAT = 89.9;
+const EQUATOR_M = 40_075_017;
+const RADIANS = Math.PI / 180;
+
+export interface Viewport extends Position {
+  zoom: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+const clamp = (value: number, low: number, high: number): number =>
+  Math.min(high, Math.max(low, value));
+
+export function wrapLongitude(lon: number): number {
+  return lon - 360 * Math.floor((lon + 180) / 360);
+}
+
+/** Spherical Mercator (Snyder 1987, equations 7-2a and 7-4a), in degrees of longitude. */
+export function northingOf(lat: number): number {
+  return Math.atanh(Math.sin(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS)) / RADIANS;
+}
+
+export function latitudeAt(northing: number): number {
+  return Math.atan(Math.sinh(northing * RADIANS)) / RADIANS;
+}
+
+export function degreesPerPoint(zoom: number): number {
+  return 360 / (WORLD_POINTS * 2 ** zoom);
+}
+
+export function zoomToSpan(degrees: number, points: number): number {
+  return Math.log2((360 * points) / (WORLD_POINTS * degrees));
+}
+
+export function limitZoom(zoom: number, size: Size): number {
+  return clamp(zoom, zoomToSpan(360, size.width), MAX_ZOOM);
+}
+
+export function metresPerPoint(lat: number, zoom: number): number {
+  return (EQUATOR_M / 360) * degreesPerPoint(zoom) * Math.cos(lat * RADIANS);
+}
+
+/** Takes the short way round, so that places on both sides of 180° lie side by side. */
+export function toScreen({ lat, lon }: Position, view: Viewport, size: Size): Point {
+  const step = degreesPerPoint(view.zoom);
+  return {
+    x: size.width / 2 + wrapLongitude(lon - view.lon) / step,
+    y: size.height / 2 - (northingOf(lat) - northingOf(view.lat)) / step,
+  };
+}
+
+/** The projection of `toScreen`, in the form that d3 draws outlines with. */
+export function projectionOf(view: Viewport, size: Size): GeoProjection {
+  return geoMercator()
+    .rotate([-view.lon, 0])
+    .center([0, view.lat])
+    .scale(1 / (degreesPerPoint(view.zoom) * RADIANS))
+    .translate([size.width / 2, size.height / 2]);
+}
+
+/** The view after the map has been dragged by so many points. */
+export function panBy(view: Viewport, { x, y }: Point): Viewport {
+  const step = degreesPerPoint(view.zoom);
+  const lat = clamp(latitudeAt(northingOf(view.lat) + y * step), -MAX_LAT, MAX_LAT);
+  return { zoom: view.zoom, lat, lon: wrapLongitude(view.lon - x * step) };
+}
+
+/** Zooms by so many levels, while the place under `anchor` stays there. */
+export function zoomAround(view: Viewport, levels: number, anchor: Point, size: Size): Viewport {
+  const [x, y] = [anchor.x - size.width / 2, anchor.y - size.height / 2];
+  const centred = panBy(view, { x: -x, y: -y });
+  return panBy({ ...centred, zoom: limitZoom(view.zoom + levels, size) }, { x, y });
+}
+
+export function toRegion({ lat, lon, zoom }: Viewport, size: Size): Region {
+  const step = degreesPerPoint(limitZoom(zoom, size));
+  const [middle, reach] = [northingOf(lat), (size.height / 2) * step];
+  const latDelta = latitudeAt(middle + reach) - latitudeAt(middle - reach);
+  return { lat: clamp(lat, -MAX_LAT, MAX_LAT), lon, latDelta, lonDelta: size.width * step };
+}
+
+export function toViewport({ lat, lon, lonDelta }: Region, size: Size): Viewport {
+  return { lat, lon, zoom: limitZoom(zoomToSpan(lonDelta, size.width), size) };
+}
+
+export function shows(view: Viewport, position: Position, size: Size): boolean {
+  const { x, y } = toScreen(position, view, size);
+  return x >= 0 && x <= size.width && y >= 0 && y <= size.height;
+}

@@ -1,0 +1,33 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useMemo } from "react";
+
+import { useIsDark, usePalette } from "@/components/theme";
+import { ToastHost } from "@/components/ToastHost";
+
+import { useRenderGate } from "../hooks/use-render-gate";
+
+export function RootStack(): ReactNode {
+  const transitionListeners = useRenderGate();
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
+  const { page } = usePalette();
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: page } }),
+    [base, page],
+  );
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }} screenListeners={transitionListeners}>
+        <Stack.Screen name="(tabs)" />
+        {/* Not a native modal, which would cover the toasts. */}
+        <Stack.Screen
+          name="editor"
+          options={{ animation: "slide_from_bottom", animationDuration: 250 }}
+        />
+        <Stack.Screen name="photo/[id]" />
+      </Stack>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
