@@ -54,7 +54,7 @@ export function ZoomViewer({ children, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: "hidden", backgroundColor: "rgba(0, 0, 0, 0.96)" },
+  stage: { flex: 1, overflow: "hidden", backgroundColor: "black" },
   close: { position: "absolute", right: SPACE.md },
   hint: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "none" },
 });

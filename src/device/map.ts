@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from "react";
+import type { ComponentType, ReactNode, Ref } from "react";
 
 import type { Position, Region } from "@/lib/geo";
 import type { Size } from "@/lib/size";
@@ -25,6 +25,8 @@ export interface MapViewProps {
   here: (Position & { accuracyM: number | null }) | null;
   /** How many points at the bottom lie under a card. */
   coveredBelow: number;
+  /** The marker for a cluster, on a map that cannot draw photos as pins. */
+  renderCluster(pin: MapPin): ReactNode;
   /** After every gesture and every `moveTo`. */
   onRegionSettled(region: Region): void;
   onPinPress(key: string): void;

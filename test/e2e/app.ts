@@ -15,7 +15,9 @@ export class App {
   }
 
   text(text) {
-    return this.page.getByText(text, { exact: true }).and(this.page.locator(":visible:not([aria-hidden=true] *)"));
+    return this.page
+      .getByText(text, { exact: true })
+      .and(this.page.locator(":visible:not([aria-hidden=true] *)"));
   }
 
   inSheet(name) {
@@ -90,8 +92,12 @@ export class App {
     await this.page.evaluate(async () => {
       const frame = () => new Promise(requestAnimationFrame);
       for (let calm = 0; calm < 15; await frame()) {
-        const loading = [...document.images].some((image) => !image.complete && image.checkVisibility());
-        const moving = document.getAnimations().some((each) => each.effect.getTiming().iterations === 1);
+        const loading = [...document.images].some(
+          (image) => !image.complete && image.checkVisibility(),
+        );
+        const moving = document
+          .getAnimations()
+          .some((each) => each.effect.getTiming().iterations === 1);
         calm = loading || moving ? 0 : calm + 1;
       }
     });
@@ -105,7 +111,8 @@ export const test = base.extend<{ app: App }>({
     page.on("pageerror", (error) => complaints.push(error.stack));
     page.on("console", (message) => message.type() === "error" && complaints.push(message.text()));
     page.on("request", (request) => {
-      if (!/^(data:|(blob:)?http:\/\/localhost:)/.test(request.url())) complaints.push(request.url());
+      if (!/^(data:|(blob:)?http:\/\/localhost:)/.test(request.url()))
+        complaints.push(request.url());
     });
     await provide(new App(page));
     expect(complaints).toEqual([]);

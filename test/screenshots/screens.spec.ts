@@ -24,7 +24,9 @@ for (const [colorScheme, chosen] of Object.entries(FOR_README)) {
 async function sideBySide(paths, output) {
   const corners = Buffer.from(`<svg><rect width="${WIDTH}" height="${HEIGHT}" rx="40"/></svg>`);
   const layers = paths.map(async (path, index) => ({
-    input: await sharp(path).composite([{ input: corners, blend: "dest-in" }]).toBuffer(),
+    input: await sharp(path)
+      .composite([{ input: corners, blend: "dest-in" }])
+      .toBuffer(),
     left: GAP + index * (WIDTH + GAP),
     top: GAP,
   }));

@@ -15,7 +15,7 @@ export function CameraTrouble({
     <EmptyState
       icon="camera-off"
       title="Camera access is off"
-      body="Fixstamp needs the camera to take the photos that it stamps. They stay on this phone."
+      body="Fixstamp needs the camera to take photos. They stay on this phone."
       action={{ label: "Open settings", onPress: openSettings }}
     />
   ) : (

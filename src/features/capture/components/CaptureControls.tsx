@@ -4,11 +4,10 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Spinner } from "@/components/Spinner";
-import { themedStyles } from "@/components/theme";
+import { themedStyles, usePalette } from "@/components/theme";
 import { Touchable } from "@/components/Touchable";
 import type { Task } from "@/components/use-task";
 import { RADIUS, SPACE } from "@/constants/metrics";
-import { LIGHT } from "@/constants/palette";
 import { Thumbnail } from "@/features/records/components/Thumbnail";
 import { useArchiveState } from "@/features/records/hooks/use-archive-state";
 import { usePrefs } from "@/features/records/hooks/use-prefs";
@@ -28,6 +27,7 @@ export function CaptureControls({
   disabled: boolean;
 }): ReactNode {
   const styles = useStyles();
+  const palette = usePalette();
   const lastPhoto = useArchiveState((state) => state.records[0]);
   const [{ stamp }, changePrefs] = usePrefs();
   return (
@@ -51,7 +51,7 @@ export function CaptureControls({
         style={styles.ring}
         onPress={shutter.run}
       >
-        <View style={styles.disc}>{shutter.busy && <Spinner color={LIGHT.text} />}</View>
+        <View style={styles.disc}>{shutter.busy && <Spinner color={palette.page} />}</View>
       </Touchable>
       <Touchable
         aria-label={`Coordinate format ${stamp.coordFormat}`}
@@ -91,6 +91,6 @@ const useStyles = themedStyles((palette) => {
       borderWidth: 4,
       borderColor: palette.accentGraphic,
     },
-    disc: { ...round, width: SHUTTER - 18, height: SHUTTER - 18, backgroundColor: palette.shutter },
+    disc: { ...round, width: SHUTTER - 18, height: SHUTTER - 18, backgroundColor: palette.text },
   };
 });

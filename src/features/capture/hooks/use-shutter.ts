@@ -1,5 +1,5 @@
-import { router, useIsFocused, useNavigation } from "expo-router";
-import { type RefObject, useEffect } from "react";
+import { router, useIsFocused } from "expo-router";
+import { type RefObject, useEffect, useRef } from "react";
 
 import { type Task, useTask } from "@/components/use-task";
 import type { Camera } from "@/device/camera";
@@ -10,19 +10,21 @@ import { takePhoto } from "@/features/records/usecases/take-photo";
 import { FixstampError } from "@/lib/errors";
 import { momentAt } from "@/lib/time";
 
-const openEditor = (id: string): void => router.push({ pathname: "/editor", params: { id } });
-
 /** Takes a photo and leads to the editor, as does a draft that an earlier run left. */
 export function useShutter(camera: RefObject<Camera | null>): Task & { locked: boolean } {
   const archive = useArchive();
   const tracker = useFixTracker();
-  const navigation = useNavigation();
   const focused = useIsFocused();
   const draftId = useArchiveState((state) => state.drafts[0]?.id);
   const readOnly = useArchiveState((state) => state.status === "newer-format");
 
+  // The user may switch tabs while the camera works, and still has to see the photo.
+  const awaited = useRef(false);
+
   useEffect(() => {
-    if (focused && draftId) openEditor(draftId);
+    if (!draftId || !(focused || awaited.current)) return;
+    awaited.current = false;
+    router.push({ pathname: "/editor", params: { id: draftId } });
   }, [focused, draftId]);
 
   const task = useTask(async () => {
@@ -30,8 +32,8 @@ export function useShutter(camera: RefObject<Camera | null>): Task & { locked: b
     const now = archive.device.system.now();
     const shot = { ...momentAt(now), ...tracker.freeze(now), recovered: false };
     if (!camera.current) throw new FixstampError("camera-failed");
-    const { id } = await takePhoto(archive, camera.current, shot);
-    if (!navigation.isFocused()) openEditor(id);
+    awaited.current = true;
+    await takePhoto(archive, camera.current, shot);
   });
 
   return { ...task, locked: task.busy || readOnly || draftId !== undefined };

@@ -18,7 +18,7 @@ import { DetailPicture } from "./DetailPicture";
 import { FactList } from "./FactList";
 
 // Even under a portrait photo, the title and the actions stay in sight.
-const PICTURE_SHARE = 0.6;
+const PICTURE_SHARE = 0.52;
 
 export function DetailBody({ record, stamp }: { record: PhotoRecord; stamp: Stamp }): ReactNode {
   const { bottom } = useSafeAreaInsets();

@@ -22,7 +22,7 @@ const PREVIEW_SHARE = 0.46;
 const QUESTIONS = {
   photo: {
     title: "Discard this photo?",
-    body: "It hasn't been saved, and it can't be brought back.",
+    body: "It isn't saved, and can't be brought back.",
   },
   changes: { title: "Discard your changes?", body: "The photo stays as it was last saved." },
 };
@@ -51,9 +51,13 @@ export function Editor({ subject }: { subject: Subject }): ReactNode {
         </View>
         <View style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}>
           {keepForLater && (
-            <Button label="Keep for later" kind="secondary" onPress={keepForLater} />
+            <View style={styles.button}>
+              <Button label="Keep for later" kind="secondary" onPress={keepForLater} />
+            </View>
           )}
-          <Button label="Save" onPress={save.run} />
+          <View style={styles.button}>
+            <Button label="Save" onPress={save.run} />
+          </View>
         </View>
       </KeyboardAvoidingView>
       {askingToDiscard && (
@@ -68,7 +72,10 @@ export function Editor({ subject }: { subject: Subject }): ReactNode {
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
+  button: { flexGrow: 1 },
   footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     paddingTop: SPACE.sm,

@@ -59,6 +59,7 @@ export function TextField({
         {...rest}
         aria-label={label}
         value={value}
+        numberOfLines={roomy ? undefined : 1}
         enterKeyHint={rest.multiline ? undefined : "done"}
         placeholderTextColor={palette.tertiary}
         selectionColor={palette.accentGraphic}

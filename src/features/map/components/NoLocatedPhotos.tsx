@@ -10,7 +10,7 @@ export function NoLocatedPhotos(): ReactNode {
     <MapCard>
       <EmptyState
         title="No located photos"
-        body="Each photo taken with a fix gets a pin here."
+        body="Photos taken with a fix appear here."
         action={{ label: "Capture", onPress: () => router.navigate("/") }}
       />
     </MapCard>

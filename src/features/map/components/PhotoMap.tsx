@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACE } from "@/constants/metrics";
+import { CountBadge } from "@/components/CountBadge";
+import { SPACE, TARGET } from "@/constants/metrics";
 import { useDevice } from "@/device/device";
 import type { Size } from "@/lib/size";
 
@@ -59,6 +60,9 @@ export function PhotoMap({ photos, size, target, selectedIds, onSelect }: Props)
         pins={pins}
         here={locating.here}
         coveredBelow={cardHeight}
+        renderCluster={({ count, selected }) => (
+          <CountBadge count={count} size={selected ? TARGET + 10 : TARGET} />
+        )}
         onRegionSettled={onSettled}
         onPinPress={openPin}
         onMapPress={() => onSelect([])}

@@ -1,9 +1,10 @@
 import Supercluster from "supercluster";
 
 import type { Position } from "@/lib/geo";
+import { latitudeAt, northingOf } from "@/lib/geo/mercator";
 import type { Size } from "@/lib/size";
 
-import { degreesPerPoint, latitudeAt, northingOf, type Viewport, WORLD_POINTS } from "./viewport";
+import { degreesPerPoint, type Viewport, WORLD_POINTS } from "./viewport";
 
 /** Photos that still crowd at this zoom count as taken at one spot. Every base map reaches it. */
 export const SAME_SPOT_ZOOM = 18;

@@ -1,16 +1,8 @@
 import type { Position, Region } from "@/lib/geo";
+import { latitudeAt, northingOf, wrapLongitude } from "@/lib/geo/mercator";
 import type { Size } from "@/lib/size";
 
-import {
-  latitudeAt,
-  limitZoom,
-  northingOf,
-  shows,
-  toViewport,
-  type Viewport,
-  wrapLongitude,
-  zoomToSpan,
-} from "./viewport";
+import { limitZoom, shows, toViewport, type Viewport, zoomToSpan } from "./viewport";
 
 /** A few streets across: how close the map goes for a single place. */
 export const STREET_ZOOM = 16;

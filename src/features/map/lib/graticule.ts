@@ -1,14 +1,8 @@
+import { wrapLongitude } from "@/lib/geo/mercator";
 import type { Size } from "@/lib/size";
 import { type LengthUnit, UNITS_PER_METRE } from "@/lib/units";
 
-import {
-  degreesPerPoint,
-  metresPerPoint,
-  panBy,
-  toScreen,
-  type Viewport,
-  wrapLongitude,
-} from "./viewport";
+import { degreesPerPoint, metresPerPoint, panBy, toScreen, type Viewport } from "./viewport";
 
 const WIDEST_CELL = 240;
 const LONGEST_SCALE_BAR = 120;

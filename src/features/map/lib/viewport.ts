@@ -1,14 +1,13 @@
 import { geoMercator, type GeoProjection } from "d3-geo";
 
 import type { Position, Region } from "@/lib/geo";
+import { latitudeAt, limitLatitude, northingOf, wrapLongitude } from "@/lib/geo/mercator";
 import type { Size } from "@/lib/size";
 
 /** At zoom 0 the world is this many points wide, and each level doubles that. */
 export const WORLD_POINTS = 256;
 export const MAX_ZOOM = 19;
 
-// Beyond the usual 85°, so that photos from near the poles still have a place.
-const MAX_LAT = 89.9;
 const EQUATOR_M = 40_075_017;
 const RADIANS = Math.PI / 180;
 
@@ -21,22 +20,6 @@ export interface Point {
   y: number;
 }
 
-const clamp = (value: number, low: number, high: number): number =>
-  Math.min(high, Math.max(low, value));
-
-export function wrapLongitude(lon: number): number {
-  return lon - 360 * Math.floor((lon + 180) / 360);
-}
-
-/** Spherical Mercator (Snyder 1987, equations 7-2a and 7-4a), in degrees of longitude. */
-export function northingOf(lat: number): number {
-  return Math.atanh(Math.sin(clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS)) / RADIANS;
-}
-
-export function latitudeAt(northing: number): number {
-  return Math.atan(Math.sinh(northing * RADIANS)) / RADIANS;
-}
-
 export function degreesPerPoint(zoom: number): number {
   return 360 / (WORLD_POINTS * 2 ** zoom);
 }
@@ -46,7 +29,7 @@ export function zoomToSpan(degrees: number, points: number): number {
 }
 
 export function limitZoom(zoom: number, size: Size): number {
-  return clamp(zoom, zoomToSpan(360, size.width), MAX_ZOOM);
+  return Math.min(MAX_ZOOM, Math.max(zoomToSpan(360, size.width), zoom));
 }
 
 export function metresPerPoint(lat: number, zoom: number): number {
@@ -74,7 +57,7 @@ export function projectionOf(view: Viewport, size: Size): GeoProjection {
 /** The view after the map has been dragged by so many points. */
 export function panBy(view: Viewport, { x, y }: Point): Viewport {
   const step = degreesPerPoint(view.zoom);
-  const lat = clamp(latitudeAt(northingOf(view.lat) + y * step), -MAX_LAT, MAX_LAT);
+  const lat = limitLatitude(latitudeAt(northingOf(view.lat) + y * step));
   return { zoom: view.zoom, lat, lon: wrapLongitude(view.lon - x * step) };
 }
 
@@ -89,7 +72,7 @@ export function toRegion({ lat, lon, zoom }: Viewport, size: Size): Region {
   const step = degreesPerPoint(limitZoom(zoom, size));
   const [middle, reach] = [northingOf(lat), (size.height / 2) * step];
   const latDelta = latitudeAt(middle + reach) - latitudeAt(middle - reach);
-  return { lat: clamp(lat, -MAX_LAT, MAX_LAT), lon, latDelta, lonDelta: size.width * step };
+  return { lat: limitLatitude(lat), lon, latDelta, lonDelta: size.width * step };
 }
 
 export function toViewport({ lat, lon, lonDelta }: Region, size: Size): Viewport {

@@ -10,15 +10,15 @@ import { landOpacity, landPath } from "../lib/land";
 import { metresPerPoint, toScreen, type Viewport } from "../lib/viewport";
 
 // Labels keep clear of the summary at the top and of the scale bar at the bottom.
-const LABELS_CLEAR = { top: 110, bottom: 80, right: 60 };
+const LABELS_CLEAR = { top: 110, bottom: 46, right: 60 };
 
-interface Props extends Pick<MapViewProps, "size" | "here"> {
+interface Props extends Pick<MapViewProps, "size" | "here" | "coveredBelow"> {
   view: Viewport;
   settled: Viewport;
 }
 
 /** Sea, land, the grid and the user's own position. */
-export function Ground({ view, settled, size, here }: Props): ReactNode {
+export function Ground({ view, settled, size, here, coveredBelow }: Props): ReactNode {
   const palette = usePalette();
   const { width, height } = size;
   const { parallels, meridians } = graticule(view, size);
@@ -45,7 +45,9 @@ export function Ground({ view, settled, size, here }: Props): ReactNode {
       <Path d={grid.join("")} stroke={palette.grid} />
       <G fill={palette.secondary} fontFamily={TYPE.caption.fontFamily} fontSize={11}>
         {parallels
-          .filter(({ at }) => at > LABELS_CLEAR.top && at < height - LABELS_CLEAR.bottom)
+          .filter(
+            ({ at }) => at > LABELS_CLEAR.top && at < height - coveredBelow - LABELS_CLEAR.bottom,
+          )
           .map(({ at, label }) => (
             <Text key={label} x={8} y={at + 15}>
               {label}

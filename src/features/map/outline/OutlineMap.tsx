@@ -41,7 +41,13 @@ function OutlineMap({
       <View collapsable={false} style={styles.map} {...{ onWheel }}>
         <GestureDetector gesture={tapOnGround}>
           <View aria-hidden collapsable={false}>
-            <Ground view={view} settled={settled} size={size} here={here} />
+            <Ground
+              view={view}
+              settled={settled}
+              size={size}
+              here={here}
+              coveredBelow={coveredBelow}
+            />
           </View>
         </GestureDetector>
         <ScaleBar view={view} above={coveredBelow} />

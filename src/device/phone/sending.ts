@@ -1,0 +1,18 @@
+import { Mutex } from "async-mutex";
+import { Asset } from "expo-media-library";
+import { shareAsync } from "expo-sharing";
+
+import type { PhotoLibrary, Sharing } from "../outputs";
+
+export const photoLibrary: PhotoLibrary = {
+  // This hands over the file itself, so its EXIF survives. `saveToLibraryAsync` only throws.
+  add: async (uri) => void (await Asset.create(uri)),
+};
+
+// Android throws if a share begins while another is open.
+const oneAtATime = new Mutex();
+
+export const sharing: Sharing = {
+  share: (uri) =>
+    oneAtATime.runExclusive(() => shareAsync(uri, { mimeType: "image/jpeg", UTI: "public.jpeg" })),
+};
