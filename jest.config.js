@@ -19,7 +19,12 @@ module.exports = {
   preset: "jest-expo",
   testMatch: ["**/*.test.{ts,tsx}"],
   modulePathIgnorePatterns: ["<rootDir>/dist"],
-  transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+  testEnvironment: "@shopify/react-native-skia/jestEnv.js",
+  resolver: "react-native-worklets/jest/resolver",
+  transform: {
+    "\\.ttf$": "<rootDir>/test/font-transform.js",
+    "\\.mjs$": preset.transform["\\.[jt]sx?$"],
+  },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULES.join("|")})`],
   testTimeout: 120_000,
 };

@@ -2,7 +2,7 @@ import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import canvasKit from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { registerRootComponent } from "expo";
 
-import { assetUri } from "./fetch-asset";
+import { assetUri, fetchBlob } from "./fetch-asset";
 import { addSamplesOnce } from "./samples/add-samples";
 import { createStandIns } from "./stand-ins";
 import { Workbench } from "./Workbench";
@@ -16,4 +16,11 @@ async function start(): Promise<void> {
   registerRootComponent(() => <Workbench device={device} controls={controls} disk={disk} />);
 }
 
+// Browsers fetch the icon again on every navigation, which would log errors when offline.
+async function keepIconInMemory(): Promise<void> {
+  const link = document.querySelector<HTMLLinkElement>("link[rel=icon]");
+  if (link) link.href = URL.createObjectURL(await fetchBlob(link.href));
+}
+
+void keepIconInMemory();
 void start();

@@ -42,7 +42,7 @@ export const SAMPLES: Sample[] = [
     title: "Summit marker",
     notes: "The plate is readable and firm on its pillar.",
     minutesAgo: 2 * 1440 + 75,
-    fix: { lat: 43.3731, lon: -3.3218, altitudeM: 643, accuracyM: 4, altitudeAccuracyM: 6 },
+    fix: { lat: 43.3731, lon: -3.4018, altitudeM: 643, accuracyM: 4, altitudeAccuracyM: 6 },
     fixAgeMs: 42_000,
   },
   {

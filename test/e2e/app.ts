@@ -54,6 +54,11 @@ export class App {
     return this.standIn("setPhoto", jpeg.toString("base64"));
   }
 
+  /** For tests that are not about pixels, where 12 MP would only cost time. */
+  async setSmallPhoto() {
+    await this.setPhoto(await readFile("test/fixtures/small.jpg"));
+  }
+
   async records() {
     const index = Buffer.from(await this.standIn("readFile", "library.json"), "base64");
     return JSON.parse(index.toString()).records;

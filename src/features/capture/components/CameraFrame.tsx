@@ -29,9 +29,9 @@ export function CameraFrame({ ref, size, camera, flash, exposing }: Props): Reac
   }, [exposing, blink]);
 
   return (
-    <View collapsable={false} style={[styles.frame, size]}>
+    <View collapsable={false} style={styles.frame}>
       {/* iOS loses the camera if its view is re-inserted, so it has a parent all to itself. */}
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View collapsable={false} style={size}>
         {camera.phase !== "off" && (
           <Viewfinder ref={ref} flash={flash} onReady={camera.onReady} onError={camera.onError} />
         )}
@@ -42,6 +42,6 @@ export function CameraFrame({ ref, size, camera, flash, exposing }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: "center", overflow: "hidden", backgroundColor: "black" },
+  frame: { alignItems: "center", overflow: "hidden", backgroundColor: "black" },
   lid: { ...StyleSheet.absoluteFill, backgroundColor: "black" },
 });

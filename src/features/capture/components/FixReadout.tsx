@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -22,31 +22,32 @@ export function FixReadout({
   return (
     <View accessible style={styles.plate}>
       {caveat && (
-        <AppText variant="strong" style={styles.caveat}>
+        <Line variant="strong" style={styles.caveat}>
           {caveat}
-        </AppText>
+        </Line>
       )}
       {isLocated(fix) ? (
         <>
-          <AppText variant="heading" tabular style={styles.text}>
-            {formatPosition(fix, settings.coordFormat)}
-          </AppText>
+          <Line variant="heading">{formatPosition(fix, settings.coordFormat)}</Line>
           <View style={styles.details}>
-            <AppText variant="supporting" tabular style={styles.text}>
+            <Line variant="supporting">
               {gridLeads ? formatDecimal(fix) : (fix.mgrs ?? MGRS_UNAVAILABLE)}
-            </AppText>
-            <AppText variant="supporting" tabular style={styles.text}>
+            </Line>
+            <Line variant="supporting">
               {`GPS altitude ${formatAltitude(fix.altitudeM, settings.altitudeUnit)}`}
-            </AppText>
+            </Line>
           </View>
         </>
       ) : (
-        <AppText variant="supporting" style={styles.text}>
-          You can still take a photo. It will carry no position.
-        </AppText>
+        <Line variant="supporting">You can still take a photo. It will carry no position.</Line>
       )}
     </View>
   );
+}
+
+// Any larger, and the readout would hide the picture that the user is framing.
+function Line(props: ComponentProps<typeof AppText>): ReactNode {
+  return <AppText tabular maxFontSizeMultiplier={1.3} style={styles.text} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -81,10 +81,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     rowGap: SPACE.sm,
+    columnGap: 8,
     marginTop: SPACE.md,
     paddingHorizontal: SPACE.xs,
   },
-  action: { flexGrow: 1, minWidth: "21%", alignItems: "center", gap: SPACE.xs },
+  action: { flexGrow: 1, minWidth: 52, alignItems: "center", gap: SPACE.xs },
   disc: {
     width: TARGET,
     height: TARGET,

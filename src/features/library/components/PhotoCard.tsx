@@ -45,17 +45,17 @@ export const PhotoCard = memo(function PhotoCard({ record, caption, onHold }: Pr
       onAccessibilityAction={hold}
     >
       <Thumbnail record={record} />
-      <View style={styles.badges}>
-        {badges.map((badge) => (
-          <PhotoBadge key={badge.label} {...badge} />
-        ))}
-      </View>
       <AppText variant="label" numberOfLines={2} style={styles.title}>
         {title}
       </AppText>
       <AppText variant="caption" tone="secondary">
         {caption}
       </AppText>
+      <View style={styles.badges}>
+        {badges.map((badge) => (
+          <PhotoBadge key={badge.label} {...badge} />
+        ))}
+      </View>
     </Touchable>
   );
 });

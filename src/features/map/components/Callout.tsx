@@ -66,7 +66,7 @@ function CalloutRow({ photo, caption, onPress }: RowProps): ReactNode {
       style={styles.row}
       onPress={onPress}
     >
-      <Thumbnail record={photo} side={76} />
+      <Thumbnail record={photo} side={72} />
       <View style={styles.words}>
         <AppText variant="button" numberOfLines={2}>
           {title}
@@ -90,6 +90,6 @@ function CalloutRow({ photo, caption, onPress }: RowProps): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, padding: SPACE.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, padding: SPACE.sm },
   words: { flex: 1, gap: 1 },
 });

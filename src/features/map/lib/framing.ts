@@ -2,13 +2,20 @@ import type { Position, Region } from "@/lib/geo";
 import { latitudeAt, northingOf, wrapLongitude } from "@/lib/geo/mercator";
 import type { Size } from "@/lib/size";
 
-import { limitZoom, shows, toViewport, type Viewport, zoomToSpan } from "./viewport";
+import {
+  degreesPerPoint,
+  limitZoom,
+  shows,
+  toViewport,
+  type Viewport,
+  zoomToSpan,
+} from "./viewport";
 
 /** A few streets across: how close the map goes for a single place. */
 export const STREET_ZOOM = 16;
 
 // Room for the pins themselves, and for the controls that float over the map.
-const MARGIN = { x: 48, y: 130 };
+const MARGIN = { left: 40, right: 92, y: 130 };
 const WHOLE_WORLD: Viewport = { lat: 12, lon: -20, zoom: 1.9 };
 
 /** The closest view that holds every position, but no closer than `maxZoom`. */
@@ -17,16 +24,17 @@ export function frame(positions: Position[], size: Size, maxZoom: number = STREE
   const { west, span } = narrowestArc(positions);
   const north = northingOf(positions.reduce((most, { lat }) => Math.max(most, lat), -90));
   const south = northingOf(positions.reduce((least, { lat }) => Math.min(least, lat), 90));
-  const zoom = Math.min(
-    zoomToSpan(span, Math.max(size.width / 2, size.width - 2 * MARGIN.x)),
+  const closest = Math.min(
+    zoomToSpan(span, Math.max(size.width / 2, size.width - MARGIN.left - MARGIN.right)),
     zoomToSpan(north - south, Math.max(size.height / 2, size.height - 2 * MARGIN.y)),
     maxZoom,
   );
-  return {
-    lat: latitudeAt((north + south) / 2),
-    lon: wrapLongitude(west + span / 2),
-    zoom: limitZoom(zoom, size),
-  };
+  const zoom = limitZoom(closest, size);
+  // Centred, unless that puts a pin under the controls and there is room to move it clear.
+  const spare = (size.width - span / degreesPerPoint(zoom)) / 2;
+  const shift = Math.max(0, Math.min(MARGIN.right - spare, spare - MARGIN.left));
+  const lon = wrapLongitude(west + span / 2 + shift * degreesPerPoint(zoom));
+  return { lat: latitudeAt((north + south) / 2), lon, zoom };
 }
 
 /** The last region, unless it would show none of the photos. */

@@ -1,11 +1,12 @@
 import { shallow } from "zustand/shallow";
 
+import type { Files } from "@/device/files";
 import { NO_FIX } from "@/features/fix/lib/frozen-fix";
 import { classify } from "@/lib/errors";
 import { countPhotos } from "@/lib/text";
 import { momentAt } from "@/lib/time";
 
-import { compact, EMPTY_INDEX, withDrafts } from "../lib/library-index";
+import { compact, EMPTY_INDEX, filesOf, withDrafts } from "../lib/library-index";
 import type { Draft, LibraryIndex } from "../lib/model";
 import { FOLDER } from "../lib/paths";
 import { DEFAULT_PREFS, defaultEdits } from "../lib/prefs";
@@ -34,8 +35,7 @@ async function loadAndMend(archive: Archive): Promise<void> {
   const stored = value ?? EMPTY_INDEX;
 
   const drafts = await loadDrafts(archive, new Set(stored.records.map(({ id }) => id)));
-  const folders = [FOLDER.originals, FOLDER.stamped, FOLDER.thumbs];
-  const onDisk = (await Promise.all(folders.map((folder) => device.files.list(folder)))).flat();
+  const onDisk = await listPhotoFiles(device.files, stored);
 
   const draftIds = new Set([...archive.capturedIds, ...drafts.map(({ id }) => id)]);
   const orphanIds = findOrphans(stored, onDisk, draftIds);
@@ -58,6 +58,16 @@ async function loadAndMend(archive: Archive): Promise<void> {
     repairNotice,
     drafts: [...state.drafts, ...drafts],
   }));
+}
+
+/** A listing can come back short without an error, so a file counts as missing only when asked for. */
+async function listPhotoFiles(files: Files, index: LibraryIndex): Promise<string[]> {
+  const folders = [FOLDER.originals, FOLDER.stamped, FOLDER.thumbs];
+  const found = new Set((await Promise.all(folders.map((folder) => files.list(folder)))).flat());
+  for (const path of index.records.flatMap(filesOf)) {
+    if (!found.has(path) && (await files.exists(path))) found.add(path);
+  }
+  return [...found];
 }
 
 async function recover(

@@ -1,8 +1,8 @@
 import type { Cell } from "./content";
 import { extentOf, LINE, type Measure, placeText, shiftRuns, type TextRun } from "./text-run";
 
-const LABEL_GAP = 0.6 * LINE;
-const COLUMN_GAP = 1.5 * LINE;
+const LABEL_GAP = 0.5 * LINE;
+const COLUMN_GAP = 1.2 * LINE;
 
 interface Pair {
   label: TextRun;

@@ -1,0 +1,83 @@
+import { useEffect } from "react";
+
+import { createMemoryPhone } from "../memory-device";
+import { act, addPhoto, fireEvent, press, renderApp, screen, wait } from "./render-app";
+
+test("a screen reader reaches a card's Share and Delete without a long press", async () => {
+  const phone = await renderApp();
+  await addPhoto("Gate");
+  await press("Back");
+  await press("Library", "tab");
+  const card = screen.getByRole("button", { name: /^Gate, Today/ });
+  const [{ name: actionName, label }] = card.props.accessibilityActions;
+  expect(label).toBe("Share or delete");
+
+  fireEvent(card, "accessibilityAction", { nativeEvent: { actionName } });
+  expect(screen.getByRole("button", { name: "Delete" })).toBeOnTheScreen();
+  await press("Share");
+  expect(phone.shared).toMatchObject([{ name: expect.stringMatching(/^Gate_/) }]);
+});
+
+test("a cluster opens up until each photo at one spot can be reached", async () => {
+  const phone = await renderApp();
+  for (const [title, lat] of [
+    ["Door", 40],
+    ["Window", 40],
+    ["Shed", 40.002],
+    ["Far barn", 44],
+  ]) {
+    act(() => phone.setFix({ lat, lon: -74 }));
+    await addPhoto(title);
+    await press("Back");
+  }
+  await press("Map", "tab");
+  await press("Pin: 3 photos");
+  expect(screen.getByRole("button", { name: "Pin: Shed" })).toBeOnTheScreen();
+  await press("Pin: 2 photos");
+  await press(/^Open Door/);
+  expect(screen.getByRole("heading", { name: "Door" })).toBeOnTheScreen();
+  await press("Back");
+  await press(/^Open Window/);
+  expect(screen.getByRole("heading", { name: "Window" })).toBeOnTheScreen();
+});
+
+test("when the base map never gets ready, the pins show on the tile-free map", async () => {
+  const phone = createMemoryPhone();
+  phone.device.map.View = function NeverReady({ onUnavailable }) {
+    useEffect(() => onUnavailable());
+    return null;
+  };
+  await renderApp(phone);
+  await addPhoto("Gate");
+  await press("Show on Map");
+  expect(screen.getByText("1 photo · no base map")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Pin: Gate", expanded: true })).toBeOnTheScreen();
+});
+
+test("the map asks for location when its button is pressed, and drops a position gone stale", async () => {
+  const phone = await renderApp(createMemoryPhone(), "/map");
+  expect(phone.permissions.getState().location).toBe("undetermined");
+  await press("Current location");
+  expect(screen.getByText("Here: 40.748433, -73.985656")).toBeOnTheScreen();
+  phone.setFix(null);
+  await wait(12_000);
+  expect(screen.queryByText(/^Here/)).toBeNull();
+});
+
+test("a failed copy says so", async () => {
+  const phone = await renderApp();
+  phone.device.clipboard.copy = () => Promise.reject(new Error("Denied"));
+  await addPhoto("Gate");
+  await press("Copy DMS");
+  expect(screen.getByText("Couldn't copy. Try again.")).toBeOnTheScreen();
+});
+
+test("a library from a newer version is explained, and never shown as empty", async () => {
+  const phone = createMemoryPhone();
+  phone.disk.documents.set("library.json", Buffer.from('{"version":2}'));
+  await renderApp(phone);
+  expect(screen.getByRole("button", { name: "Take photo" })).toBeDisabled();
+  await press("Library", "tab");
+  expect(screen.getByText("Update Fixstamp")).toBeOnTheScreen();
+  expect(screen.queryByText("No photos yet")).toBeNull();
+});
