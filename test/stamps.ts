@@ -1,4 +1,4 @@
-import ExifReader from "exifreader";
+import { load } from "exifreader";
 
 import { DEFAULT_STAMP_SETTINGS } from "@/features/stamp/lib/settings";
 import { inspectJpeg } from "@/features/stamp/jpeg/inspect";
@@ -47,5 +47,5 @@ export async function stampPhoto(photo, stamp) {
 }
 
 export function readExif(jpeg) {
-  return ExifReader.load(jpeg, { expanded: true });
+  return load(jpeg, { expanded: true });
 }

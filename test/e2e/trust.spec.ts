@@ -1,8 +1,8 @@
-import ExifReader from "exifreader";
+import { load } from "exifreader";
 
 import { expect, test } from "./app";
 
-const exifOf = ({ jpeg }) => ExifReader.load(jpeg, { expanded: true });
+const exifOf = ({ jpeg }) => load(jpeg, { expanded: true });
 
 test.beforeEach(async ({ app, page }) => {
   await page.clock.install({ time: new Date("2027-01-07T19:32:00Z") });
