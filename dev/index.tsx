@@ -13,6 +13,7 @@ async function start(): Promise<void> {
   const { Skia } = require("@shopify/react-native-skia");
   const { device, controls, disk } = await createStandIns(Skia);
   if (new URLSearchParams(location.search).has("samples")) await addSamplesOnce(device);
+  performance.mark("app-start");
   registerRootComponent(() => <Workbench device={device} controls={controls} disk={disk} />);
 }
 

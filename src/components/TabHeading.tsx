@@ -12,7 +12,7 @@ export function TabHeading({ title, aside }: { title: string; aside?: string }):
         {title}
       </AppText>
       {aside && (
-        <AppText variant="label" tone="secondary" aria-live="polite">
+        <AppText variant="label" tone="secondary" accessibilityLiveRegion="polite">
           {aside}
         </AppText>
       )}

@@ -12,8 +12,8 @@ export interface Files {
   move(from: string, to: string): Promise<void>;
   /** Does nothing when the file is missing. */
   remove(path: string): Promise<void>;
-  /** Null when the system does not say. */
-  freeBytes(): Promise<number | null>;
+  /** Rejects when the system does not say. */
+  freeBytes(): Promise<number>;
   usedBytes(): Promise<number>;
 }
 

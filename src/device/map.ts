@@ -31,7 +31,7 @@ export interface MapViewProps {
   onRegionSettled(region: Region): void;
   onPinPress(key: string): void;
   onMapPress(): void;
-  /** The map never got ready, so its pins do not show. */
+  /** The user cannot reach the pins on this map, so the tile-free one has to take over. */
   onUnavailable(): void;
 }
 

@@ -35,14 +35,12 @@ for (const textScale of [1, 2]) {
     await tour(app, async (screen) => {
       await page.screenshot({ path: info.outputPath(`${screen}.png`) });
       const boxesOf = (selector) =>
-        page
-          .locator(selector + IN_REACH)
-          .evaluateAll((elements) =>
-            elements.map((each) => ({
-              name: each.ariaLabel ?? each.textContent,
-              ...each.getBoundingClientRect().toJSON(),
-            })),
-          );
+        page.locator(selector + IN_REACH).evaluateAll((elements) =>
+          elements.map((each) => ({
+            name: each.ariaLabel ?? each.textContent,
+            ...each.getBoundingClientRect().toJSON(),
+          })),
+        );
       const small = (await boxesOf(CONTROLS)).filter(
         ({ width, height }) => Math.min(width, height) < 47.9,
       );

@@ -32,7 +32,7 @@ export async function tour(app: App, visit: (name: string) => Promise<void>) {
   await stop("library", app.card("Stream crossing"));
   await app.card("Stream crossing").click({ delay: 700 });
   await stop("library-menu", app.inSheet("Share"));
-  await app.inSheet("Cancel").click();
+  await app.inSheet("Close").click();
   await app.role("textbox", "Search").fill("viaduct");
   await stop("library-no-matches", app.text("No matches"));
   await app.button("Clear").click();

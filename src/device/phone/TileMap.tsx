@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from "react";
-import { Platform, StyleSheet, useColorScheme } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, useColorScheme } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 
 import { LIGHT } from "@/constants/palette";
@@ -52,6 +52,11 @@ function TileMap({
     return () => clearTimeout(timer);
   }, [ready]);
 
+  // Neither system gives a marker a name that a screen reader can speak.
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then((speaking) => speaking && giveUp());
+  }, []);
+
   return (
     <MapView
       // Android takes its theme only when the map is created.
@@ -76,7 +81,7 @@ function TileMap({
           <Marker
             key={pin.key}
             coordinate={{ latitude: pin.lat, longitude: pin.lon }}
-            accessibilityLabel={pin.label}
+            identifier={pin.key}
             anchor={{ x: 0.5, y: pin.count > 1 ? 0.5 : 1 }}
             pinColor={pin.selected ? LIGHT.information : LIGHT.accentGraphic}
             onPress={() => {

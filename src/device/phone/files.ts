@@ -1,4 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
+// The newer calls visit every file on the JavaScript thread, and on iOS they count space that the
+// system would free on demand as taken.
+import { getFreeDiskStorageAsync, getInfoAsync, readDirectoryAsync } from "expo-file-system/legacy";
 
 import type { Cache, Files } from "../files";
 
@@ -22,11 +25,8 @@ export const files: Files = {
   uri: (path) => documentAt(path).uri,
   exists: async (path) => documentAt(path).exists,
   async list(folder) {
-    // `list()` would build a native object for each of thousands of files. This returns names.
     const directory = new Directory(Paths.document, folder);
-    if (!directory.exists) return [];
-    const names = directory.info().files;
-    if (!names) throw new Error(`${folder} could not be listed.`);
+    const names = directory.exists ? await readDirectoryAsync(directory.uri) : [];
     return names.map((name) => `${folder}/${name}`);
   },
   readBytes: async (path) => documentAt(path).bytes(),
@@ -40,8 +40,11 @@ export const files: Files = {
   },
   move: async (from, to) => documentAt(from).move(withFolder(documentAt(to))),
   remove: async (path) => removeIfPresent(documentAt(path)),
-  freeBytes: async () => Paths.availableDiskSpace ?? null,
-  usedBytes: async () => Paths.document.size ?? 0,
+  freeBytes: () => getFreeDiskStorageAsync(),
+  async usedBytes() {
+    const info = await getInfoAsync(Paths.document.uri);
+    return info.exists ? info.size : 0;
+  },
 };
 
 export const cache: Cache = {

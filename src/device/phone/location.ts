@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 
@@ -14,6 +15,8 @@ const WATCH_OPTIONS: Location.LocationOptions = {
 
 export function createLocationSource(): LocationSource {
   let latest: LocationSample | null = null;
+  // iOS keeps its watches in an unlocked table, so a start and a stop must never overlap.
+  const inTurn = new Mutex();
 
   return {
     subscribe(onSample, onError) {
@@ -25,10 +28,12 @@ export function createLocationSource(): LocationSource {
         latest = sample;
         onSample(sample);
       };
-      const started = Location.watchPositionAsync(WATCH_OPTIONS, deliver, fail).catch(fail);
+      const started = inTurn
+        .runExclusive(() => Location.watchPositionAsync(WATCH_OPTIONS, deliver, fail))
+        .catch(fail);
       return () => {
         stopped = true;
-        void started.then((subscription) => subscription?.remove());
+        void inTurn.runExclusive(async () => (await started)?.remove());
       };
     },
     getLatest: () => latest,

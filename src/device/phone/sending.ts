@@ -1,4 +1,3 @@
-import { Mutex } from "async-mutex";
 import { Asset } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 
@@ -9,10 +8,6 @@ export const photoLibrary: PhotoLibrary = {
   add: async (uri) => void (await Asset.create(uri)),
 };
 
-// Android throws if a share begins while another is open.
-const oneAtATime = new Mutex();
-
 export const sharing: Sharing = {
-  share: (uri) =>
-    oneAtATime.runExclusive(() => shareAsync(uri, { mimeType: "image/jpeg", UTI: "public.jpeg" })),
+  share: (uri) => shareAsync(uri, { mimeType: "image/jpeg", UTI: "public.jpeg" }),
 };

@@ -1,14 +1,17 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Platform, Text } from "react-native";
+import { AccessibilityInfo, Platform, Text } from "react-native";
 
 import { fromNativeRegion, toNativeRegion } from "../map-region";
 import { usableTileMap } from "../TileMap";
 
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
 jest.useFakeTimers();
+beforeEach(() => AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false));
 afterEach(() => jest.restoreAllMocks());
 
 const pin = (key, count) => ({ key, label: key, count, lat: 1, lon: 2, selected: false });
+
+const marker = (identifier) => screen.UNSAFE_getByProps({ identifier });
 
 function show() {
   const { View } = usableTileMap("key");
@@ -38,20 +41,20 @@ test("is never offered on Android without a Google key", () => {
 
 test("shows plain pins, custom markers for clusters only, and no directions toolbar", () => {
   expect(show().map.props).toMatchObject({ toolbarEnabled: false, showsUserLocation: false });
-  expect(screen.getByLabelText("single")).toBeEmptyElement();
-  expect(screen.getByLabelText("cluster")).toHaveTextContent("3");
+  expect(marker("single")).toBeEmptyElement();
+  expect(marker("cluster")).toHaveTextContent("3");
 });
 
 test("replaces all markers, and not the map, when the set changes", () => {
   const { map, pins, update } = show();
-  const before = screen.getByLabelText("single");
+  const before = marker("single");
   update({ pins: [pin("new", 1), ...pins] });
-  expect([screen.getByLabelText("single") === before, screen.root === map]).toEqual([false, true]);
+  expect([marker("single") === before, screen.root === map]).toEqual([false, true]);
 });
 
 test("a press on a pin is not also a press on the map", () => {
   const { map, onPinPress, onMapPress } = show();
-  fireEvent.press(screen.getByLabelText("single"));
+  fireEvent.press(marker("single"));
   fireEvent.press(map);
   expect([onPinPress.mock.calls, onMapPress.mock.calls]).toEqual([[["single"]], []]);
   jest.advanceTimersByTime(1000);
@@ -67,6 +70,13 @@ test.each([
   if (ready) fireEvent(map, "mapReady");
   act(() => jest.advanceTimersByTime(60_000));
   expect(onUnavailable).toHaveBeenCalledTimes(times);
+});
+
+test("gives way while a screen reader is on", async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+  const { onUnavailable } = show();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
 test("reads Android's region across 180°, with its true centre", () => {

@@ -4,6 +4,15 @@ import { cache, files } from "../files";
 
 // These run the library's own classes over the in-memory native module that it ships for Jest.
 
+jest.mock("expo-file-system/legacy", () => {
+  const { Directory: Folder } = jest.requireActual("expo-file-system");
+  return {
+    readDirectoryAsync: async (uri) => new Folder(uri).list().map(({ name }) => name),
+    getInfoAsync: async (uri) => ({ exists: true, size: new Folder(uri).size }),
+    getFreeDiskStorageAsync: async () => 5e9,
+  };
+});
+
 afterEach(() => jest.restoreAllMocks());
 
 function inCache(folder, name) {
@@ -61,4 +70,10 @@ test("clearing the cache spares what other libraries keep there", async () => {
   );
   await cache.clear();
   expect(uris.map((uri) => new File(uri).exists)).toEqual([false, false, false, true]);
+});
+
+test("reports the space that is used and free", async () => {
+  const before = await files.usedBytes();
+  await files.write("originals/large.jpg", new Uint8Array(700));
+  expect([(await files.usedBytes()) - before, await files.freeBytes()]).toEqual([700, 5e9]);
 });

@@ -11,11 +11,12 @@ jest.mock("expo-location", () => ({
 
 const turn = () => new Promise((resolve) => setTimeout(resolve));
 
-function subscribe() {
+async function subscribe() {
   const [remove, onSample, onError] = [jest.fn(), jest.fn(), jest.fn()];
   Location.watchPositionAsync.mockResolvedValue({ remove });
   const source = createLocationSource();
   const stop = source.subscribe(onSample, onError);
+  await turn();
   const [options, deliver, fail] = Location.watchPositionAsync.mock.lastCall;
   function read(coords, rest) {
     const usual = { latitude: 1, longitude: 2, altitude: 30, accuracy: 4, altitudeAccuracy: 6 };
@@ -27,8 +28,8 @@ function subscribe() {
 
 afterEach(() => jest.restoreAllMocks());
 
-test("asks for the best fix every second, moving or not, and shows no dialog", () => {
-  expect(subscribe().options).toEqual({
+test("asks for the best fix every second, moving or not, and shows no dialog", async () => {
+  expect((await subscribe()).options).toEqual({
     accuracy: 6,
     distanceInterval: 0,
     timeInterval: 1000,
@@ -59,13 +60,13 @@ test.each([
     { altitudeM: -12, altitudeAccuracyM: null, altitudeDatum: "ellipsoid" },
   ],
   ["android", { accuracy: 0 }, { accuracyM: null }],
-])("on %s, reads %j as %j", (system, coords, sample) => {
+])("on %s, reads %j as %j", async (system, coords, sample) => {
   jest.replaceProperty(Platform, "OS", system);
-  expect(subscribe().read(coords)).toMatchObject(sample);
+  expect((await subscribe()).read(coords)).toMatchObject(sample);
 });
 
-test("drops an invalid position and marks a mocked one", () => {
-  const { read, onSample } = subscribe();
+test("drops an invalid position and marks a mocked one", async () => {
+  const { read, onSample } = await subscribe();
   expect(read({ accuracy: -1 })).toBeNull();
   expect(read({}, { mocked: true }).mocked).toBe(true);
   expect(onSample).toHaveBeenCalledTimes(1);
@@ -73,17 +74,24 @@ test("drops an invalid position and marks a mocked one", () => {
 
 test("reports a watch that fails at its start or later, and services that are off", async () => {
   Location.watchPositionAsync.mockRejectedValueOnce(new Error("Not authorized"));
-  const { fail, onError, source } = subscribe();
+  const { fail, onError, source } = await subscribe();
   await turn();
   fail("Location unknown");
   expect(onError).toHaveBeenCalledTimes(2);
   expect(await source.isEnabled()).toBe(false);
 });
 
-test("a watch that is stopped before it has started is still removed", async () => {
-  const { stop, read, remove } = subscribe();
+test("a stopped watch delivers nothing, and is removed only once the next has started", async () => {
+  const { source, stop, read, remove } = await subscribe();
+  let finishStarting;
+  Location.watchPositionAsync.mockReturnValueOnce(
+    new Promise((resolve) => (finishStarting = resolve)),
+  );
+  source.subscribe(jest.fn(), jest.fn());
   stop();
-  expect(read()).toBeNull();
+  await turn();
+  expect([read(), remove.mock.calls.length]).toEqual([null, 0]);
+  finishStarting();
   await turn();
   expect(remove).toHaveBeenCalledTimes(1);
 });

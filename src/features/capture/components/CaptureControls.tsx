@@ -29,7 +29,8 @@ export function CaptureControls({
   const styles = useStyles();
   const palette = usePalette();
   const lastPhoto = useArchiveState((state) => state.records[0]);
-  const [{ stamp }, changePrefs] = usePrefs();
+  const { prefs, restyle } = usePrefs();
+  const format = prefs.stamp.coordFormat;
   return (
     <View style={styles.row}>
       <View style={styles.side}>
@@ -54,14 +55,12 @@ export function CaptureControls({
         <View style={styles.disc}>{shutter.busy && <Spinner color={palette.page} />}</View>
       </Touchable>
       <Touchable
-        aria-label={`Coordinate format ${stamp.coordFormat}`}
+        aria-label={`Coordinate format ${format}`}
         style={[styles.side, styles.format]}
-        onPress={() =>
-          changePrefs({ stamp: { ...stamp, coordFormat: NEXT_FORMAT[stamp.coordFormat] } })
-        }
+        onPress={() => restyle({ coordFormat: NEXT_FORMAT[format] })}
       >
         <AppText variant="section" maxFontSizeMultiplier={1.2}>
-          {stamp.coordFormat}
+          {format}
         </AppText>
       </Touchable>
     </View>

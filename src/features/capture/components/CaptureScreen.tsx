@@ -29,7 +29,7 @@ export function CaptureScreen(): ReactNode {
   useCapturePermissions();
   const inView = useInView();
   const permission = usePermission("camera");
-  const [{ stamp }] = usePrefs();
+  const { stamp } = usePrefs().prefs;
   const live = useLiveFix(inView, stamp.altitudeUnit);
   const cameraRef = useRef<Camera>(null);
   const shutter = useShutter(cameraRef);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/Icon";
@@ -7,16 +7,18 @@ import { themedStyles } from "@/components/theme";
 import { Touchable } from "@/components/Touchable";
 import { RADIUS } from "@/constants/metrics";
 import type { StampControlProps } from "@/features/stamp/components/StampChoice";
-import { inksFor, TEXT_COLORS } from "@/features/stamp/lib/inks";
+import { groundFor, TEXT_COLORS } from "@/features/stamp/lib/inks";
 
-export function ColorRow({ settings, onChange }: StampControlProps): ReactNode {
+export const ColorRow = memo(function ColorRow({
+  value,
+  onChange,
+}: StampControlProps<"textColor">): ReactNode {
   const styles = useStyles();
   return (
     <Row label="Text color">
       <View role="radiogroup" aria-label="Text color" style={styles.group}>
         {Object.entries(TEXT_COLORS).map(([name, textColor]) => {
-          const chosen = textColor === settings.textColor;
-          const next = { ...settings, textColor };
+          const chosen = textColor === value;
           return (
             <Touchable
               key={name}
@@ -25,10 +27,10 @@ export function ColorRow({ settings, onChange }: StampControlProps): ReactNode {
               aria-checked={chosen}
               feedback="dim"
               style={styles.centred}
-              onPress={() => onChange(next)}
+              onPress={() => onChange({ textColor })}
             >
               <View style={[styles.centred, styles.swatch, { backgroundColor: textColor }]}>
-                {chosen && <Icon name="check" size={18} color={inksFor(next).plate.color} />}
+                {chosen && <Icon name="check" size={18} color={groundFor(textColor).plate} />}
               </View>
             </Touchable>
           );
@@ -36,7 +38,7 @@ export function ColorRow({ settings, onChange }: StampControlProps): ReactNode {
       </View>
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: "row", marginHorizontal: -8 },

@@ -30,7 +30,7 @@ const QUESTIONS = {
 export function Editor({ subject }: { subject: Subject }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { edits, change, save, keepForLater, askingToDiscard, discard, keepEditing } =
+  const { edits, change, restyle, save, keepForLater, askingToDiscard, discard, keepEditing } =
     useEditing(subject);
   const [room, onLayout] = useMeasuredSize();
 
@@ -47,7 +47,7 @@ export function Editor({ subject }: { subject: Subject }): ReactNode {
               box={{ ...room, height: room.height * PREVIEW_SHARE }}
             />
           )}
-          <EditorForm edits={edits} onChange={change} />
+          <EditorForm edits={edits} change={change} restyle={restyle} />
         </View>
         <View style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}>
           {keepForLater && (

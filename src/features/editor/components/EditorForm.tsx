@@ -6,27 +6,21 @@ import { Section } from "@/components/Section";
 import { SwitchRow } from "@/components/SwitchRow";
 import { SPACE } from "@/constants/metrics";
 import { NOTES_LIMIT, TITLE_LIMIT } from "@/features/records/lib/edits";
-import type { Edits } from "@/features/records/lib/model";
 import { FieldToggles } from "@/features/stamp/components/FieldToggles";
-import { StampChoice, type StampControlProps } from "@/features/stamp/components/StampChoice";
+import { StampChoice } from "@/features/stamp/components/StampChoice";
 
+import type { Editing } from "../hooks/use-editing";
 import { ColorRow } from "./ColorRow";
 import { OpacityRow } from "./OpacityRow";
 import { TextField } from "./TextField";
 
-interface Props {
-  edits: Edits;
-  onChange(change: Partial<Edits>): void;
-}
+type Props = Pick<Editing, "edits" | "change" | "restyle">;
 
-export function EditorForm({ edits, onChange }: Props): ReactNode {
+export function EditorForm({ edits, change, restyle }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const titleHeight = useRef(0);
   const typingAt = useRef<number | null>(null);
-  const stamp: StampControlProps = {
-    settings: edits.settings,
-    onChange: (settings) => onChange({ settings }),
-  };
+  const { settings } = edits;
 
   // Runs on focus, and again when the keyboard has taken its share of the screen.
   function keepFieldInView(y: number | null): void {
@@ -49,7 +43,7 @@ export function EditorForm({ edits, onChange }: Props): ReactNode {
               placeholder="What does this photo show?"
               limit={TITLE_LIMIT}
               value={edits.title}
-              onChange={(title) => onChange({ title })}
+              onChange={(title) => change({ title })}
               onFocus={() => keepFieldInView(0)}
               onBlur={() => keepFieldInView(null)}
             />
@@ -60,28 +54,30 @@ export function EditorForm({ edits, onChange }: Props): ReactNode {
             placeholder="Kept with the photo, not stamped"
             limit={NOTES_LIMIT}
             value={edits.notes}
-            onChange={(notes) => onChange({ notes })}
+            onChange={(notes) => change({ notes })}
             onFocus={() => keepFieldInView(SPACE.md + titleHeight.current)}
             onBlur={() => keepFieldInView(null)}
           />
         </Card>
       </Section>
       <Section title="On the stamp">
-        <FieldToggles {...stamp} />
+        <FieldToggles value={settings.fields} onChange={restyle} />
       </Section>
       <Section title="Appearance">
         <Card>
-          <StampChoice of="layout" {...stamp} />
-          <StampChoice of="position" {...stamp} />
-          <StampChoice of="textSize" {...stamp} />
-          <ColorRow {...stamp} />
-          {edits.settings.layout === "overlay" && <OpacityRow {...stamp} />}
+          <StampChoice of="layout" value={settings.layout} onChange={restyle} />
+          <StampChoice of="position" value={settings.position} onChange={restyle} />
+          <StampChoice of="textSize" value={settings.textSize} onChange={restyle} />
+          <ColorRow value={settings.textColor} onChange={restyle} />
+          {edits.settings.layout === "overlay" && (
+            <OpacityRow value={settings.bgOpacity} onChange={restyle} />
+          )}
         </Card>
       </Section>
       <Section title="Units and formats">
         <Card>
-          <StampChoice of="coordFormat" {...stamp} />
-          <StampChoice of="altitudeUnit" {...stamp} />
+          <StampChoice of="coordFormat" value={settings.coordFormat} onChange={restyle} />
+          <StampChoice of="altitudeUnit" value={settings.altitudeUnit} onChange={restyle} />
         </Card>
       </Section>
       <Section>
@@ -89,7 +85,7 @@ export function EditorForm({ edits, onChange }: Props): ReactNode {
           <SwitchRow
             label="Also save to Photos"
             value={edits.saveToPhotos}
-            onChange={(saveToPhotos) => onChange({ saveToPhotos })}
+            onChange={(saveToPhotos) => change({ saveToPhotos })}
           />
         </Card>
       </Section>

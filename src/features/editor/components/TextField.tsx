@@ -49,7 +49,7 @@ export function TextField({
             variant="tag"
             tone={full ? "accent" : "secondary"}
             tabular
-            aria-live={full ? "polite" : "off"}
+            accessibilityLiveRegion={full ? "polite" : "none"}
           >
             {`${full ? "Limit reached · " : ""}${count}/${limit}`}
           </AppText>
@@ -59,7 +59,7 @@ export function TextField({
         {...rest}
         aria-label={label}
         value={value}
-        numberOfLines={roomy ? undefined : 1}
+        numberOfLines={roomy ? 4 : 1}
         enterKeyHint={rest.multiline ? undefined : "done"}
         placeholderTextColor={palette.tertiary}
         selectionColor={palette.accentGraphic}

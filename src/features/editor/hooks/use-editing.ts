@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { goBack } from "@/components/go-back";
@@ -14,11 +14,15 @@ import { saveDraft } from "@/features/records/usecases/save-draft";
 
 import type { Subject } from "../lib/subject";
 
+// Writing blocks the thread on a phone, so it waits until the preview has been drawn.
+const MIRROR_AFTER_MS = 100;
+
 type Exit = "back" | "detail" | "library";
 
 export interface Editing {
   edits: Edits;
   change(change: Partial<Edits>): void;
+  restyle(change: Partial<Edits["settings"]>): void;
   save: Task;
   /** Leaves the draft on disk, so that the user can make room for it. Offered once Save fails. */
   keepForLater: (() => void) | null;
@@ -47,6 +51,18 @@ export function useEditing({ id, isNew, edits: initial }: Subject): Editing {
     if (exit === "library") router.dismissTo("/library");
   }, [exit, id]);
 
+  const restyle = useCallback<Editing["restyle"]>(
+    (change) =>
+      setEdits((current) => ({ ...current, settings: { ...current.settings, ...change } })),
+    [],
+  );
+
+  useEffect(() => {
+    if (!isNew || edits === initial) return;
+    const timer = setTimeout(() => void reviseDraft(archive, id, edits), MIRROR_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [archive, id, isNew, edits, initial]);
+
   const save = useTask(async () => {
     Keyboard.dismiss();
     await (isNew ? saveDraft : editRecord)(archive, id, edits).catch((error: unknown) => {
@@ -64,11 +80,8 @@ export function useEditing({ id, isNew, edits: initial }: Subject): Editing {
 
   return {
     edits,
-    change(change) {
-      const next = { ...edits, ...change };
-      setEdits(next);
-      if (isNew) void reviseDraft(archive, id, next);
-    },
+    change: (change) => setEdits((current) => ({ ...current, ...change })),
+    restyle,
     save,
     keepForLater: isNew && saveFailed ? () => setExit("library") : null,
     askingToDiscard,

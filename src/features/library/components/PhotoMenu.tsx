@@ -15,6 +15,8 @@ interface Props {
 
 /** One sheet throughout, because iOS cannot present anything while another is being dismissed. */
 export function PhotoMenu({ record, caption, onClose }: Props): ReactNode {
+  // Only a failure closes it. iOS can report a share as over while its own sheet is still open on
+  // top of this one, and closing then freezes the app.
   const share = useShare(record.id, onClose);
   const [deleting, setDeleting] = useState(false);
   return deleting ? (
@@ -25,7 +27,7 @@ export function PhotoMenu({ record, caption, onClose }: Props): ReactNode {
     <Sheet title={titleOf(record)} body={caption} onClose={onClose}>
       <Button label="Share" icon="share" busy={share.busy} onPress={share.run} />
       <Button label="Delete" icon="trash" kind="secondary" onPress={() => setDeleting(true)} />
-      <Button label="Cancel" kind="secondary" onPress={onClose} />
+      <Button label="Close" kind="secondary" onPress={onClose} />
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ export function MapControls({
       <View style={[styles.column, styles.status]}>
         <View style={styles.summary}>
           <Icon name={searching ? "locate" : "map-pin"} size={16} />
-          <AppText variant="label" aria-live="polite" style={styles.words}>
+          <AppText variant="label" accessibilityLiveRegion="polite" style={styles.words}>
             {searching
               ? "Finding your location…"
               : joinParts([countPhotos(photoCount), !hasTiles && "no base map"])}

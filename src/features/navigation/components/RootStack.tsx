@@ -23,7 +23,12 @@ export function RootStack(): ReactNode {
         {/* Not a native modal, which would cover the toasts. */}
         <Stack.Screen
           name="editor"
-          options={{ animation: "slide_from_bottom", animationDuration: 250 }}
+          options={{
+            animation: "slide_from_bottom",
+            animationDuration: 250,
+            // On iOS 26, any drag to the right would go back, such as one that misses the slider.
+            fullScreenGestureEnabled: false,
+          }}
         />
         <Stack.Screen name="photo/[id]" />
       </Stack>

@@ -5,6 +5,8 @@ import type { Shot } from "@/features/stamp/lib/disclosure";
 import { StampSettingsSchema } from "@/features/stamp/lib/settings";
 import type { Size } from "@/lib/size";
 
+import { slicedArray } from "./sliced-array";
+
 const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 
 const ShotSchema = v.object({
@@ -46,10 +48,10 @@ const PhotoRecordSchema = v.object({
 
 export const StoredSettingsSchema = v.object({ id: v.string(), ...StampSettingsSchema.entries });
 
-export const LibraryIndexSchema = v.pipe(
-  v.object({
+export const LibraryIndexSchema = v.pipeAsync(
+  v.objectAsync({
     /** Newest first. */
-    records: v.array(PhotoRecordSchema),
+    records: slicedArray(PhotoRecordSchema),
     stampSettings: v.array(StoredSettingsSchema),
     /** Files of deleted photos that may still be on disk. */
     deleting: v.array(v.string()),

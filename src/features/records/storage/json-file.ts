@@ -6,9 +6,11 @@ import { FixstampError } from "@/lib/errors";
 import { FOLDER } from "../lib/paths";
 import { tidyAway } from "./tidy-away";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const Versioned = v.object({ version: v.number() });
+
+type Schema<T> = v.GenericSchema<unknown, T> | v.GenericSchemaAsync<unknown, T>;
 
 export interface JsonFile<T> {
   /** The newest good copy, or null when there is none. Damaged copies are set aside. */
@@ -27,7 +29,7 @@ export interface JsonFile<T> {
 export function jsonFile<T extends object>(
   { files, system }: Pick<Device, "files" | "system">,
   path: string,
-  schema: v.GenericSchema<unknown, T>,
+  schema: Schema<T>,
 ): JsonFile<T> {
   const temporary = `${path}.tmp`;
   const backup = `${path}.bak`;
@@ -45,7 +47,7 @@ export function jsonFile<T extends object>(
         .readText(copy)
         .catch(() => files.readText(copy))
         .catch((error: unknown) => void (readError = error));
-      value = text === undefined ? null : parse(text, schema);
+      value = text === undefined ? null : await parse(text, schema);
       if (value) {
         source = copy;
         break;
@@ -81,10 +83,10 @@ export function jsonFile<T extends object>(
   return { open, write, remove: async () => void (await tidyAway(files, [backup, path])) };
 }
 
-function parse<T>(text: string, schema: v.GenericSchema<unknown, T>): T | null {
+async function parse<T>(text: string, schema: Schema<T>): Promise<T | null> {
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
   if (!json.success || !v.is(Versioned, json.output)) return null;
   if (json.output.version > FORMAT_VERSION) throw new FixstampError("newer-format");
-  const result = v.safeParse(schema, json.output, { abortEarly: true });
+  const result = await v.safeParseAsync(schema, json.output, { abortEarly: true });
   return result.success ? result.output : null;
 }

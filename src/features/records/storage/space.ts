@@ -1,13 +1,12 @@
 import type { Files } from "@/device/files";
 import { classify, FixstampError } from "@/lib/errors";
 
-// Android counts space that is reserved for the system as free, so both limits leave a margin.
+// Room for the largest stamped photo and the index, and a warning well before that runs out.
 const WARN_BELOW_BYTES = 500e6;
 const REFUSE_BELOW_BYTES = 100e6;
 
 async function isBelow(files: Files, bytes: number): Promise<boolean> {
-  const free = await files.freeBytes().catch(() => null);
-  return free !== null && free < bytes;
+  return (await files.freeBytes().catch(() => Infinity)) < bytes;
 }
 
 export function isRunningLow(files: Files): Promise<boolean> {

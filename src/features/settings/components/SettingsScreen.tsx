@@ -11,7 +11,7 @@ import { SPACE } from "@/constants/metrics";
 import { usePrefs } from "@/features/records/hooks/use-prefs";
 import type { TimeMode } from "@/features/records/lib/prefs";
 import { FieldToggles } from "@/features/stamp/components/FieldToggles";
-import { StampChoice, type StampControlProps } from "@/features/stamp/components/StampChoice";
+import { StampChoice } from "@/features/stamp/components/StampChoice";
 
 import { AboutCard } from "./AboutCard";
 import { ExampleStamp } from "./ExampleStamp";
@@ -20,19 +20,16 @@ import { PermissionsCard } from "./PermissionsCard";
 const TIME_MODES: Record<TimeMode, string> = { local: "Local", utc: "UTC", both: "Both" };
 
 export function SettingsScreen(): ReactNode {
-  const [prefs, change] = usePrefs();
-  const controls: StampControlProps = {
-    settings: prefs.stamp,
-    onChange: (stamp) => change({ stamp }),
-  };
+  const { prefs, change, restyle } = usePrefs();
+  const { stamp } = prefs;
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
         <TabHeading title="Settings" />
         <Section title="Units and formats">
           <Card>
-            <StampChoice of="coordFormat" {...controls} />
-            <StampChoice of="altitudeUnit" {...controls} />
+            <StampChoice of="coordFormat" value={stamp.coordFormat} onChange={restyle} />
+            <StampChoice of="altitudeUnit" value={stamp.altitudeUnit} onChange={restyle} />
             <ChoiceRow
               label="Time"
               options={TIME_MODES}
@@ -45,10 +42,10 @@ export function SettingsScreen(): ReactNode {
           <Card>
             <ExampleStamp prefs={prefs} />
             <View style={styles.toggles}>
-              <FieldToggles {...controls} except={["localTime", "utc"]} />
+              <FieldToggles value={stamp.fields} onChange={restyle} except={["localTime", "utc"]} />
             </View>
-            <StampChoice of="layout" {...controls} />
-            <StampChoice of="textSize" {...controls} />
+            <StampChoice of="layout" value={stamp.layout} onChange={restyle} />
+            <StampChoice of="textSize" value={stamp.textSize} onChange={restyle} />
             <SwitchRow
               label="Also save to Photos"
               value={prefs.autoSaveToLibrary}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ToggleChip } from "@/components/ToggleChip";
@@ -16,11 +16,15 @@ const FIELD_NAMES: Record<StampField, string> = {
   utc: "UTC",
 };
 
-interface Props extends StampControlProps {
+interface Props extends StampControlProps<"fields"> {
   except?: StampField[];
 }
 
-export function FieldToggles({ settings, onChange, except = [] }: Props): ReactNode {
+export const FieldToggles = memo(function FieldToggles({
+  value,
+  onChange,
+  except = [],
+}: Props): ReactNode {
   const fields = (Object.keys(FIELD_NAMES) as StampField[]).filter(
     (field) => !except.includes(field),
   );
@@ -30,15 +34,13 @@ export function FieldToggles({ settings, onChange, except = [] }: Props): ReactN
         <ToggleChip
           key={field}
           label={FIELD_NAMES[field]}
-          checked={settings.fields[field]}
-          onChange={(shown) =>
-            onChange({ ...settings, fields: { ...settings.fields, [field]: shown } })
-          }
+          checked={value[field]}
+          onChange={(shown) => onChange({ fields: { ...value, [field]: shown } })}
         />
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { ChoiceRow } from "@/components/ChoiceRow";
 
@@ -14,22 +14,22 @@ const CHOICES: { [K in Choice]: { label: string; options: Record<StampSettings[K
   textSize: { label: "Text size", options: { S: "S", M: "M", L: "L", XL: "XL" } },
 };
 
-export interface StampControlProps {
-  settings: StampSettings;
-  onChange(settings: StampSettings): void;
+/** A control is given only its own setting, so that a keystroke does not render the whole form. */
+export interface StampControlProps<K extends keyof StampSettings> {
+  value: StampSettings[K];
+  onChange(change: Partial<StampSettings>): void;
 }
 
-export function StampChoice<K extends Choice>({
+export const StampChoice = memo(function StampChoice({
   of,
-  settings,
+  value,
   onChange,
-}: StampControlProps & { of: K }): ReactNode {
+}: StampControlProps<Choice> & { of: Choice }): ReactNode {
   return (
-    <ChoiceRow<StampSettings[K]>
-      label={CHOICES[of].label}
-      options={CHOICES[of].options}
-      value={settings[of]}
-      onChange={(value) => onChange({ ...settings, [of]: value })}
+    <ChoiceRow<string>
+      {...CHOICES[of]}
+      value={value}
+      onChange={(chosen) => onChange({ [of]: chosen })}
     />
   );
-}
+});

@@ -26,8 +26,13 @@ export interface Ink {
 
 export type Inks = Record<TextRole | "plate" | "outline", Ink>;
 
+/** Dark under light text, and light under dark text. */
+export function groundFor(textColor: string): typeof DARK {
+  return contrast(textColor, DARK.plate) >= contrast(textColor, LIGHT.plate) ? DARK : LIGHT;
+}
+
 export function inksFor({ textColor, layout, bgOpacity }: StampSettings): Inks {
-  const ground = contrast(textColor, DARK.plate) >= contrast(textColor, LIGHT.plate) ? DARK : LIGHT;
+  const ground = groundFor(textColor);
   const opacity = layout === "bar" ? 1 : bgOpacity / 100;
   const faded = (OUTLINE_FROM - opacity) / (OUTLINE_FROM - OUTLINE_FULL_AT);
   const outline = Math.min(1, Math.max(0, faded));
