@@ -11,7 +11,7 @@ import { ROUND_JOIN, STROKE } from "./skia-enums";
 import type { Typesetter } from "./typesetter";
 
 const CORNER_RADIUS = 0.4 * LINE;
-const OUTLINE_WIDTH = 0.18 * LINE;
+const OUTLINE_WIDTH = 0.28 * LINE;
 
 export interface Pen {
   skia: SkiaApi;
