@@ -14,6 +14,7 @@ import Locate from "lucide-react-native/icons/locate";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import FoldedMap from "lucide-react-native/icons/map";
+import Lock from "lucide-react-native/icons/lock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import Minus from "lucide-react-native/icons/minus";
@@ -49,6 +50,7 @@ export const ICONS = {
   locate: Locate,
   "locate-fixed": LocateFixed,
   "locate-off": LocateOff,
+  lock: Lock,
   map: FoldedMap,
   "map-pin": MapPin,
   "map-pin-off": MapPinOff,

@@ -44,7 +44,9 @@ export function DetailNotices({ record }: { record: PhotoRecord }): ReactNode {
   );
 }
 
-function explainCaveat({ recovered, mocked, locationStatus }: PhotoRecord): string {
+function explainCaveat({ stampLocked, recovered, mocked, locationStatus }: PhotoRecord): string {
+  if (stampLocked)
+    return "This photo was found without its record. Its stamp was kept, and may still show its place and time.";
   if (recovered)
     return "This photo was found without its record, so its place and time are unknown.";
   if (mocked) return "Another app supplied this position. It did not come from satellites.";

@@ -20,17 +20,18 @@ interface Props {
 
 export function DetailPicture({ record, stamp, box }: Props): ReactNode {
   const kind = record.renderState === "rendered" ? "Stamped photo" : "Stamp preview";
-  const awayFromPlate =
+  const stampText = record.stampLocked ? "Recovered with its earlier stamp" : readAloud(stamp);
+  const badgePosition =
     stamp.settings.position === "top" ? { bottom: SPACE.sm } : { top: SPACE.sm };
   return (
     <View>
-      <ZoomablePicture description={`${kind}. ${readAloud(stamp)}`} box={box}>
+      <ZoomablePicture description={`${kind}. ${stampText}`} box={box}>
         {(room, zoomable) => (
           <StampedImage record={record} stamp={stamp} box={room} zoomable={zoomable} />
         )}
       </ZoomablePicture>
       {record.renderState === "pending" && (
-        <View style={[styles.progress, awayFromPlate]}>
+        <View style={[styles.progress, badgePosition]}>
           <PhotoBadge icon="spinner" tone="text" label="Stamping…" />
         </View>
       )}

@@ -47,7 +47,12 @@ export function Editor({ subject }: { subject: Subject }): ReactNode {
               box={{ ...room, height: room.height * PREVIEW_SHARE }}
             />
           )}
-          <EditorForm edits={edits} change={change} restyle={restyle} />
+          <EditorForm
+            stampLocked={subject.stampLocked}
+            edits={edits}
+            change={change}
+            restyle={restyle}
+          />
         </View>
         <View style={[styles.footer, { paddingBottom: bottom + SPACE.md }]}>
           {keepForLater && (

@@ -6,21 +6,19 @@ import { Section } from "@/components/Section";
 import { SwitchRow } from "@/components/SwitchRow";
 import { SPACE } from "@/constants/metrics";
 import { NOTES_LIMIT, TITLE_LIMIT } from "@/features/records/lib/edits";
-import { FieldToggles } from "@/features/stamp/components/FieldToggles";
-import { StampChoice } from "@/features/stamp/components/StampChoice";
 
 import type { Editing } from "../hooks/use-editing";
-import { ColorRow } from "./ColorRow";
-import { OpacityRow } from "./OpacityRow";
+import { StampSettingsForm } from "./StampSettingsForm";
 import { TextField } from "./TextField";
 
-type Props = Pick<Editing, "edits" | "change" | "restyle">;
+interface Props extends Pick<Editing, "edits" | "change" | "restyle"> {
+  stampLocked: boolean;
+}
 
-export function EditorForm({ edits, change, restyle }: Props): ReactNode {
+export function EditorForm({ stampLocked, edits, change, restyle }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const titleHeight = useRef(0);
   const typingAt = useRef<number | null>(null);
-  const { settings } = edits;
 
   // Runs on focus, and again when the keyboard has taken its share of the screen.
   function keepFieldInView(y: number | null): void {
@@ -60,26 +58,7 @@ export function EditorForm({ edits, change, restyle }: Props): ReactNode {
           />
         </Card>
       </Section>
-      <Section title="On the stamp">
-        <FieldToggles value={settings.fields} onChange={restyle} />
-      </Section>
-      <Section title="Appearance">
-        <Card>
-          <StampChoice of="layout" value={settings.layout} onChange={restyle} />
-          <StampChoice of="position" value={settings.position} onChange={restyle} />
-          <StampChoice of="textSize" value={settings.textSize} onChange={restyle} />
-          <ColorRow value={settings.textColor} onChange={restyle} />
-          {edits.settings.layout === "overlay" && (
-            <OpacityRow value={settings.bgOpacity} onChange={restyle} />
-          )}
-        </Card>
-      </Section>
-      <Section title="Units and formats">
-        <Card>
-          <StampChoice of="coordFormat" value={settings.coordFormat} onChange={restyle} />
-          <StampChoice of="altitudeUnit" value={settings.altitudeUnit} onChange={restyle} />
-        </Card>
-      </Section>
+      {!stampLocked && <StampSettingsForm settings={edits.settings} onChange={restyle} />}
       <Section>
         <Card>
           <SwitchRow

@@ -22,6 +22,17 @@ interface Props {
 
 export function EditorPreview({ subject, edits: { title, settings }, box }: Props): ReactNode {
   const { files } = useDevice();
+  if (subject.stampLocked) {
+    return (
+      <Section>
+        <Notice
+          icon="lock"
+          title="This stamp can't be changed"
+          body="It is the only record left of this photo's place and time. A title and notes are kept in Fixstamp."
+        />
+      </Section>
+    );
+  }
   if (subject.width === 0) {
     const reason = messageFor(subject.renderError ?? "photo-damaged");
     return (

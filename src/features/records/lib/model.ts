@@ -31,6 +31,8 @@ const PhotoRecordSchema = v.object({
   ...ShotSchema.entries,
   originalPath: v.string(),
   stampedPath: v.nullable(v.string()),
+  /** True if `stampedPath` holds a fix that the record lacks, so a new render would destroy it. */
+  stampLocked: v.optional(v.boolean()),
   thumbPath: v.nullable(v.string()),
   width: v.number(),
   height: v.number(),

@@ -23,25 +23,31 @@ export function matchToDisk(records: PhotoRecord[], onDisk: string[]): PhotoReco
     .map((record) => {
       const thumb = present.has(thumbPath(record.id)) ? thumbPath(record.id) : null;
       if (record.stampedPath !== null && !present.has(record.stampedPath)) {
-        return { ...record, thumbPath: thumb, stampedPath: null, ...AWAITING_RENDER };
+        return {
+          ...record,
+          ...AWAITING_RENDER,
+          thumbPath: thumb,
+          stampedPath: null,
+          stampLocked: false,
+        };
       }
       return thumb === record.thumbPath ? record : { ...record, thumbPath: thumb };
     });
 }
 
-/** An orphan's stamped file is the last trace of where it was taken, so it is kept as it is. */
-export function reuniteWithStamps(
+/** Links each record in `orphanIds` to its stamped file, the only remaining copy of its fix. */
+export function attachStampedFiles(
   records: PhotoRecord[],
   orphanIds: string[],
-  onDisk: string[],
+  existingPaths: string[],
 ): PhotoRecord[] {
-  const orphans = new Set(orphanIds);
-  const stamps = new Map(
-    onDisk.filter((path) => path.startsWith(FOLDER.stamped)).map((path) => [idOf(path), path]),
-  );
+  const orphanIdSet = new Set(orphanIds);
+  const stampedPaths = existingPaths.filter((path) => path.startsWith(FOLDER.stamped));
+  const stampedPathById = new Map(stampedPaths.map((path) => [idOf(path), path]));
   return records.map((record) => {
-    const stampedPath = orphans.has(record.id) && stamps.get(record.id);
-    return stampedPath ? { ...record, stampedPath, renderState: "rendered" } : record;
+    const stampedPath = stampedPathById.get(record.id);
+    if (!orphanIdSet.has(record.id) || stampedPath === undefined) return record;
+    return { ...record, stampedPath, stampLocked: true, renderState: "rendered" };
   });
 }
 

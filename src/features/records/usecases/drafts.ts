@@ -1,29 +1,15 @@
-import * as v from "valibot";
-
 import type { Device } from "@/device/device";
 import { inspectJpeg } from "@/features/stamp/jpeg/inspect";
-import { classify } from "@/lib/errors";
 
-import {
-  type Draft,
-  type Edits,
-  type RenderError,
-  RenderErrorSchema,
-  type StoredDraft,
-  StoredDraftSchema,
-} from "../lib/model";
+import { type Draft, type Edits, type StoredDraft, StoredDraftSchema } from "../lib/model";
 import { draftPath, FOLDER, idOf, originalPath } from "../lib/paths";
+import { toRenderError } from "../lib/render-error";
 import { type JsonFile, jsonFile } from "../storage/json-file";
 import { failAsWriteError } from "../storage/space";
 import type { Archive } from "../stores/archive";
 
 export function draftFile(device: Device, id: string): JsonFile<StoredDraft> {
   return jsonFile(device, draftPath(id), StoredDraftSchema);
-}
-
-export function toRenderError(error: unknown): RenderError {
-  const { code } = classify(error, "render-failed");
-  return v.is(RenderErrorSchema, code) ? code : "render-failed";
 }
 
 /** Never rejects: a photo that cannot be stamped is still kept. */

@@ -15,15 +15,15 @@ export function editRecord(archive: Archive, id: string, edits: Edits): Promise<
 
     const text = tidyText(edits);
     const stored = storeSettings(index.stampSettings, edits.settings, system.newId());
-    const looksDifferent =
-      stored.stampSettingsId !== record.stampSettingsId ||
-      (edits.settings.fields.title && text.title !== record.title);
-    if (looksDifferent) await requireSpace(files);
+    const settingsChanged = stored.stampSettingsId !== record.stampSettingsId;
+    const stampedTitleChanged = edits.settings.fields.title && text.title !== record.title;
+    const needsRender = !record.stampLocked && (settingsChanged || stampedTitleChanged);
+    if (needsRender) await requireSpace(files);
 
-    const exportedToLibrary = record.exportedToLibrary && !looksDifferent;
+    const exportedToLibrary = record.exportedToLibrary && !needsRender;
     const next = withChange(index, id, {
       ...text,
-      ...(looksDifferent && AWAITING_RENDER),
+      ...(needsRender && AWAITING_RENDER),
       stampSettingsId: stored.stampSettingsId,
       exportedToLibrary,
       exportWanted: edits.saveToPhotos && !exportedToLibrary,

@@ -10,7 +10,7 @@ import { compact, EMPTY_INDEX, filesOf, withDrafts } from "../lib/library-index"
 import type { Draft, LibraryIndex } from "../lib/model";
 import { FOLDER } from "../lib/paths";
 import { DEFAULT_PREFS, defaultEdits } from "../lib/prefs";
-import { findOrphans, findStrays, matchToDisk, reuniteWithStamps } from "../lib/reconcile";
+import { attachStampedFiles, findOrphans, findStrays, matchToDisk } from "../lib/reconcile";
 import { tidyAway } from "../storage/tidy-away";
 import type { Archive } from "../stores/archive";
 import { commit, indexFile, timestamp } from "./commit";
@@ -81,7 +81,7 @@ async function recover(
   const found: Draft[] = [];
   for (const id of orphanIds) found.push(await measureDraft(archive.device, id, { shot, edits }));
   const next = withDrafts(index, found, timestamp(archive));
-  return { ...next, records: reuniteWithStamps(next.records, orphanIds, onDisk) };
+  return { ...next, records: attachStampedFiles(next.records, orphanIds, onDisk) };
 }
 
 function describeRepair(damaged: boolean, hadGoodCopy: boolean, recovered: number): string | null {

@@ -5,11 +5,11 @@ import type { Size } from "@/lib/size";
 import { findRecord, stampOf, withChange } from "../lib/library-index";
 import type { LibraryIndex, PhotoRecord } from "../lib/model";
 import { stampedPath } from "../lib/paths";
+import { toRenderError } from "../lib/render-error";
 import { failAsWriteError, requireSpace } from "../storage/space";
 import { tidyAway } from "../storage/tidy-away";
 import type { Archive } from "../stores/archive";
 import { commit, commitChange, noteOutcome, withLibrary } from "./commit";
-import { toRenderError } from "./drafts";
 import { ensureThumbnail } from "./thumbnail";
 
 const MAX_UNFINISHED_RENDERS = 2;

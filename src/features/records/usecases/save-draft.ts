@@ -10,7 +10,7 @@ import { loadLibrary } from "./load-library";
 
 /** Commits the draft as a pending record. If that fails, the draft stays as it was. */
 export async function saveDraft(archive: Archive, id: string, edits: Edits): Promise<void> {
-  // The editor cannot be left without saving, so Save is also the way to try the library again.
+  // The editor has no control that reloads the library, so Save retries a failed load.
   if (archive.store.getState().status === "library-unreadable") await loadLibrary(archive);
 
   await withLibrary(archive, async (index) => {

@@ -12,7 +12,7 @@ export async function shareStamped(
   id: string,
   stillWanted: () => boolean,
 ): Promise<void> {
-  const { path, name } = await currentStampedFile(archive, id);
+  const { path, name } = await waitForStampedFile(archive, id);
   if (stillWanted()) await share(archive, path, name);
 }
 
@@ -23,7 +23,7 @@ export function shareOriginal(archive: Archive, record: PhotoRecord): Promise<vo
 
 export async function saveToPhotos(archive: Archive, id: string): Promise<void> {
   const { cache, permissions, photoLibrary } = archive.device;
-  const { path, name } = await currentStampedFile(archive, id);
+  const { path, name } = await waitForStampedFile(archive, id);
   const permission = await permissions.request("photos").catch(failAs("export-failed"));
   if (permission !== "granted") throw new FixstampError("photos-refused");
 
@@ -49,8 +49,8 @@ function share({ device }: Archive, path: string, name: string): Promise<void> {
     .catch(failAs("share-failed"));
 }
 
-/** Waits out a pending render, so that an image from before an edit is never sent. */
-async function currentStampedFile(
+/** Resolves once record `id` has no pending render, so that an outdated image is never sent. */
+async function waitForStampedFile(
   { store }: Archive,
   id: string,
 ): Promise<{ path: string; name: string }> {
@@ -68,6 +68,8 @@ async function currentStampedFile(
   if (record.renderState === "failed" || record.stampedPath === null) {
     throw new FixstampError(record.renderError ?? "render-failed");
   }
-  const name = shareName(stampOf(store.getState().stampSettings, record));
+  const stamp = stampOf(store.getState().stampSettings, record);
+  // A locked stamp does not show `record.title`, so the file name must not contain it.
+  const name = shareName(record.stampLocked ? { ...stamp, title: "" } : stamp);
   return { path: record.stampedPath, name };
 }
