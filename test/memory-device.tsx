@@ -28,8 +28,11 @@ export function createMemoryPhone(disk = createMemoryDisk()) {
 
   function Viewfinder({ ref, flash, onReady }) {
     useImperativeHandle(ref, () => phone.camera);
-    const start = useEffectEvent(onReady);
-    useEffect(() => void start(), []);
+    const notifyReady = useEffectEvent(onReady);
+    useEffect(() => {
+      phone.cameraMountCount += 1;
+      notifyReady();
+    }, []);
     return <Text>{`Camera running, flash ${flash}`}</Text>;
   }
 
@@ -44,6 +47,7 @@ export function createMemoryPhone(disk = createMemoryDisk()) {
     setLocationEnabled,
     photo: SMALL_PHOTO,
     camera: { takePhoto: async () => intoCache("Camera", phone.photo) },
+    cameraMountCount: 0,
     permissions: statuses,
     setActive: (active) => activeListeners.forEach((listener) => listener(active)),
     device: {

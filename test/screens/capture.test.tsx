@@ -38,7 +38,7 @@ test("a double tap takes one photo, with a haptic", async () => {
 test("a photo still reaches the editor if the user switches tabs meanwhile", async () => {
   slowCamera(await renderApp());
   await press("Take photo");
-  await press("Settings", "tab");
+  await press("Settings");
   await wait(3000);
   expect(screen.getByRole("heading", { name: "Stamp" })).toBeOnTheScreen();
 });
@@ -50,6 +50,26 @@ test("a camera that never answers gives the shutter back", async () => {
   await wait(30_000);
   expect(screen.getByText(/camera didn't take the photo/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled();
+});
+
+test("the camera is remounted after a capture times out", async () => {
+  const phone = await renderApp();
+  phone.camera.takePhoto = () => new Promise(() => undefined);
+  await press("Take photo");
+  await wait(30_000);
+  expect(phone.cameraMountCount).toBe(2);
+});
+
+test("a camera that is not ready after 10 s is reported as failed", async () => {
+  const phone = createMemoryPhone();
+  phone.device.Viewfinder = function UnresponsiveViewfinder() {
+    return null;
+  };
+  await renderApp(phone);
+  await wait(9000);
+  expect(screen.queryByText("The camera didn't start")).toBeNull();
+  await wait(1000);
+  expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
 });
 
 test("camera and location run only while Capture is in view", async () => {
@@ -65,7 +85,7 @@ test("camera and location run only while Capture is in view", async () => {
   expect(await running()).toEqual([false, false]);
   await act(async () => phone.setActive(true));
   expect(await running()).toEqual([true, true]);
-  await press("Map", "tab");
+  await press("Map");
   expect(await running()).toEqual([false, false]);
 });
 

@@ -7,7 +7,7 @@ test("a screen reader reaches a card's Share and Delete without a long press", a
   const phone = await renderApp();
   await addPhoto("Gate");
   await press("Back");
-  await press("Library", "tab");
+  await press("Library");
   const card = screen.getByRole("button", { name: /^Gate, Today/ });
   const [{ name: actionName, label }] = card.props.accessibilityActions;
   expect(label).toBe("Share or delete");
@@ -30,7 +30,7 @@ test("a cluster opens up until each photo at one spot can be reached", async () 
     await addPhoto(title);
     await press("Back");
   }
-  await press("Map", "tab");
+  await press("Map");
   await press("Pin: 3 photos");
   expect(screen.getByRole("button", { name: "Pin: Shed" })).toBeOnTheScreen();
   await press("Pin: 2 photos");
@@ -77,7 +77,7 @@ test("a library from a newer version is explained, and never shown as empty", as
   phone.disk.documents.set("library.json", Buffer.from('{"version":2}'));
   await renderApp(phone);
   expect(screen.getByRole("button", { name: "Take photo" })).toBeDisabled();
-  await press("Library", "tab");
+  await press("Library");
   expect(screen.getByText("Update Fixstamp")).toBeOnTheScreen();
   expect(screen.queryByText("No photos yet")).toBeNull();
 });

@@ -33,7 +33,13 @@ export function CameraFrame({ ref, size, camera, flash, exposing }: Props): Reac
       {/* iOS loses the camera if its view is re-inserted, so it has a parent all to itself. */}
       <View collapsable={false} style={size}>
         {camera.phase !== "off" && (
-          <Viewfinder ref={ref} flash={flash} onReady={camera.onReady} onError={camera.onError} />
+          <Viewfinder
+            key={camera.sessionId}
+            ref={ref}
+            flash={flash}
+            onReady={camera.onReady}
+            onError={camera.onError}
+          />
         )}
       </View>
       <Animated.View style={[styles.lid, { opacity: blink }]} />

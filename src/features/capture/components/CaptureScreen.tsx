@@ -32,11 +32,16 @@ export function CaptureScreen(): ReactNode {
   const { stamp } = usePrefs().prefs;
   const live = useLiveFix(inView, stamp.altitudeUnit);
   const cameraRef = useRef<Camera>(null);
-  const shutter = useShutter(cameraRef);
+  const shutter = useShutter(cameraRef, restartCamera);
   // A camera that is unmounted in the middle of a photo never delivers it.
   const camera = useCameraState(permission === "granted" && (inView || shutter.busy));
   const [flash, setFlash] = useState<FlashMode>("off");
   const [room, onLayout] = useMeasuredSize();
+
+  // iOS rejects every capture while an earlier one is unresolved, so a retry needs a new session.
+  function restartCamera(): void {
+    camera.restart();
+  }
 
   const refused = permission === "denied";
   const frame = fitInside(SENSOR_SHAPE, {
@@ -53,7 +58,7 @@ export function CaptureScreen(): ReactNode {
       <View style={styles.room} onLayout={onLayout}>
         <View style={{ height: frame.height }}>
           {refused || camera.phase === "failed" ? (
-            <CameraTrouble refused={refused} onRetry={camera.retry} />
+            <CameraTrouble refused={refused} onRetry={camera.restart} />
           ) : (
             <>
               <CameraFrame

@@ -10,8 +10,11 @@ import { takePhoto } from "@/features/records/usecases/take-photo";
 import { FixstampError } from "@/lib/errors";
 import { momentAt } from "@/lib/time";
 
-/** Takes a photo and leads to the editor, as does a draft that an earlier run left. */
-export function useShutter(camera: RefObject<Camera | null>): Task & { locked: boolean } {
+/** Takes a photo, and opens the editor for any unsaved draft, including one from an earlier run. */
+export function useShutter(
+  camera: RefObject<Camera | null>,
+  onCameraError: () => void,
+): Task & { locked: boolean } {
   const archive = useArchive();
   const tracker = useFixTracker();
   const focused = useIsFocused();
@@ -19,11 +22,11 @@ export function useShutter(camera: RefObject<Camera | null>): Task & { locked: b
   const readOnly = useArchiveState((state) => state.status === "newer-format");
 
   // The user may switch tabs while the camera works, and still has to see the photo.
-  const awaited = useRef(false);
+  const isDraftExpected = useRef(false);
 
   useEffect(() => {
-    if (!draftId || !(focused || awaited.current)) return;
-    awaited.current = false;
+    if (!draftId || !(focused || isDraftExpected.current)) return;
+    isDraftExpected.current = false;
     router.push({ pathname: "/editor", params: { id: draftId } });
   }, [focused, draftId]);
 
@@ -32,8 +35,13 @@ export function useShutter(camera: RefObject<Camera | null>): Task & { locked: b
     const now = archive.device.system.now();
     const shot = { ...momentAt(now), ...tracker.freeze(now), recovered: false };
     if (!camera.current) throw new FixstampError("camera-failed");
-    awaited.current = true;
-    await takePhoto(archive, camera.current, shot);
+    isDraftExpected.current = true;
+    try {
+      await takePhoto(archive, camera.current, shot);
+    } catch (error) {
+      if (error instanceof FixstampError && error.code === "camera-failed") onCameraError();
+      throw error;
+    }
   });
 
   return { ...task, locked: task.busy || readOnly || draftId !== undefined };

@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -13,6 +13,9 @@ const TABS = [
   { name: "map", label: "Map", icon: "map" },
   { name: "settings", label: "Settings", icon: "settings" },
 ] as const;
+
+// React Native maps the "tab" role to no iOS trait, so VoiceOver would not announce a control.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabsLayout(): ReactNode {
   return (
@@ -34,7 +37,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={selected}
             feedback="dim"
