@@ -60,7 +60,6 @@ test("Android keeps only the permissions that it needs", () => {
     "ACCESS_FINE_LOCATION",
     "CAMERA",
     "INTERNET",
-    "VIBRATE",
     "WRITE_EXTERNAL_STORAGE",
   ]);
   expect(named(true)).toEqual([
@@ -68,6 +67,7 @@ test("Android keeps only the permissions that it needs", () => {
     "READ_MEDIA_VISUAL_USER_SELECTED",
     "RECORD_AUDIO",
     "SYSTEM_ALERT_WINDOW",
+    "VIBRATE",
   ]);
 });
 

@@ -10,7 +10,8 @@ export const system: System = {
   openSettings: () => openSettings(),
   onActiveChange(listener) {
     const subscription = AppState.addEventListener("change", (state) => {
-      // iOS is "inactive" under a permission dialog, which must not stop the camera.
+      // Under a permission dialog iOS reports "inactive", which must not stop the camera.
+      // Android reports "background" there, and "active" when the dialog closes.
       if (state !== "inactive") listener(state === "active");
     });
     return () => subscription.remove();
