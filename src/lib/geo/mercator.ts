@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from "./position";
+
 /** Beyond the usual 85°, so that photos from near the poles still have a place on a map. */
 const MAX_MAP_LAT = 89.9;
-
-const RADIANS = Math.PI / 180;
 
 export function wrapLongitude(lon: number): number {
   return lon - 360 * Math.floor((lon + 180) / 360);
@@ -13,10 +13,10 @@ export function limitLatitude(lat: number): number {
 
 /** Spherical Mercator (Snyder 1987, equation 7-2a), in degrees of longitude. */
 export function northingOf(lat: number): number {
-  return Math.atanh(Math.sin(limitLatitude(lat) * RADIANS)) / RADIANS;
+  return Math.atanh(Math.sin(limitLatitude(lat) * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
 /** The inverse of `northingOf` (Snyder 1987, equation 7-4a). */
 export function latitudeAt(northing: number): number {
-  return Math.atan(Math.sinh(northing * RADIANS)) / RADIANS;
+  return Math.atan(Math.sinh(northing * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }

@@ -1,3 +1,5 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 /** WGS84 degrees, north and east positive. */
 export interface Position {
   lat: number;

@@ -1,4 +1,4 @@
-import type { Position } from "./position";
+import { type Position, RADIANS_PER_DEGREE } from "./position";
 
 // Equation numbers refer to C. F. F. Karney, "Transverse Mercator with an accuracy of a few
 // nanometers", Journal of Geodesy 85 (2011). Lengths are in metres.
@@ -36,8 +36,8 @@ export interface Utm {
 export function toUtm({ lat, lon }: Position): Utm {
   const wrappedLon = lon === 180 ? -180 : lon;
   const zone = zoneAt(lat, wrappedLon);
-  const phi = radians(lat);
-  const lambda = radians(wrappedLon - (zone * 6 - 183));
+  const phi = lat * RADIANS_PER_DEGREE;
+  const lambda = (wrappedLon - (zone * 6 - 183)) * RADIANS_PER_DEGREE;
 
   // Equations 7 to 9: the tangent of the conformal latitude.
   const tau = Math.tan(phi);
@@ -69,8 +69,4 @@ function zoneAt(lat: number, lon: number): number {
   const inSvalbard = lat >= 72 && lon >= 0 && lon < 42;
   if (inSvalbard) return 31 + 2 * Math.floor((lon + 3) / 12);
   return Math.floor(lon / 6) + 31;
-}
-
-function radians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
 }

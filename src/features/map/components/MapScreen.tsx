@@ -2,6 +2,7 @@ import { useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { Screen } from "@/components/Screen";
 import { usePalette } from "@/components/theme";
 import { useMeasuredSize } from "@/components/use-measured-size";
 import { isLocated } from "@/features/fix/lib/frozen-fix";
@@ -30,18 +31,21 @@ export function MapScreen(): ReactNode {
 
   return (
     <View style={{ flex: 1, backgroundColor: usePalette().recessed }} onLayout={onLayout}>
-      <LibraryGate>
-        {/* Android leaves ghosts of markers that change while their map is out of view. */}
-        {showing && (
-          <PhotoMap
-            photos={photos}
-            size={size}
-            target={photos.find(({ id }) => id === targetId)}
-            selectedIds={selectedIds}
-            onSelect={setSelectedIds}
-          />
-        )}
-      </LibraryGate>
+      {!ready && (
+        <Screen>
+          <LibraryGate />
+        </Screen>
+      )}
+      {/* Android leaves ghosts of markers that change while their map is out of view. */}
+      {showing && (
+        <PhotoMap
+          photos={photos}
+          size={size}
+          target={photos.find(({ id }) => id === targetId)}
+          selectedIds={selectedIds}
+          onSelect={setSelectedIds}
+        />
+      )}
     </View>
   );
 }

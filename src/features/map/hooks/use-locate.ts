@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useTask } from "@/components/use-task";
 import type { MapViewProps } from "@/device/map";
@@ -19,26 +19,28 @@ export interface Locating {
 /** Location stays off until `locate` is called. Each call leads to one `onFound`. */
 export function useLocate(onFound: (position: Position) => void): Locating {
   const { ensure } = usePermissionStore();
-  const [requests, setRequests] = useState(0);
-  const asked = requests > 0;
-  const { fix, grade, problem } = useLiveFix(useInView() && asked, "m");
-  const here = asked && fix.locationStatus === "ok" && isLocated(fix) ? fix : null;
+  const [requestCount, setRequestCount] = useState(0);
+  const handledRequestCount = useRef(0);
+  const isEnabled = requestCount > 0;
+  const { fix, grade, problem } = useLiveFix(useInView() && isEnabled, "m");
+  const currentFix = isEnabled && fix.locationStatus === "ok" && isLocated(fix) ? fix : null;
 
-  const found = here !== null;
-  const reportFound = useEffectEvent(() => here && onFound(here));
+  const notifyFound = useEffectEvent(onFound);
   useEffect(() => {
-    if (found) reportFound();
-  }, [found, requests]);
+    if (currentFix === null || handledRequestCount.current === requestCount) return;
+    handledRequestCount.current = requestCount;
+    notifyFound(currentFix);
+  }, [currentFix, requestCount]);
 
   const { run: locate } = useTask(async () => {
     await ensure("location");
-    setRequests((count) => count + 1);
+    setRequestCount((count) => count + 1);
   });
 
   return {
     locate,
-    here,
-    searching: asked && grade === "acquiring",
-    problem: asked ? problem : null,
+    here: currentFix,
+    searching: isEnabled && grade === "acquiring",
+    problem: isEnabled ? problem : null,
   };
 }

@@ -17,7 +17,7 @@ interface MapCamera {
   onSettled(region: Region): void;
 }
 
-/** Where the map is. It opens on `target` if there is one, and remembers where it was left. */
+/** Tracks and persists the visible region. The map opens on `target` if that is defined. */
 export function useMapCamera(
   photos: Position[],
   target: Position | undefined,
@@ -25,21 +25,23 @@ export function useMapCamera(
 ): MapCamera {
   const archive = useArchive();
   const mapRef = useRef<MapHandle>(null);
-  const [opening] = useState(() => {
+  const [openedOnTarget] = useState(target !== undefined);
+  const [initialRegion] = useState(() => {
     const { lastMapRegion } = archive.store.getState().prefs;
     return toRegion(
       target ? frame([target], size) : openingView(lastMapRegion, photos, size),
       size,
     );
   });
-  const [region, setRegion] = useState(opening);
+  const [region, setRegion] = useState(initialRegion);
 
-  // An empty map shows the whole world, which is no place to open on once there is a photo.
-  const worthKeeping = photos.length > 0 && region !== opening;
+  // An automatic initial region is not persisted, so that it is computed again for new photos.
+  const shouldPersistRegion = photos.length > 0 && (openedOnTarget || region !== initialRegion);
   useEffect(() => {
-    // Failing to remember a view is not worth interrupting the user for.
-    if (worthKeeping) changePrefs(archive, { lastMapRegion: region }).catch(() => undefined);
-  }, [archive, region, worthKeeping]);
+    if (!shouldPersistRegion) return;
+    // A failed write loses only `lastMapRegion`, so it shows no error.
+    changePrefs(archive, { lastMapRegion: region }).catch(() => undefined);
+  }, [archive, region, shouldPersistRegion]);
 
   return {
     mapRef,

@@ -7,7 +7,7 @@ import type { Size } from "@/lib/size";
 import { degreesPerPoint, type Viewport, WORLD_POINTS } from "./viewport";
 
 /** Photos that still crowd at this zoom count as taken at one spot. Every base map reaches it. */
-export const SAME_SPOT_ZOOM = 18;
+const SAME_SPOT_ZOOM = 18;
 
 const PIN_SPACING = 60;
 // Pins this far outside the screen are mounted too, so that a short drag finds them in place.

@@ -14,8 +14,8 @@ import {
 /** A few streets across: how close the map goes for a single place. */
 export const STREET_ZOOM = 16;
 
-// Room for the pins themselves, and for the controls that float over the map.
-const MARGIN = { left: 40, right: 92, y: 130 };
+// In points. `y` covers the tallest status bar (62), the summary chip (52) and a pin (72).
+const MARGIN = { left: 40, right: 92, y: 190 };
 const WHOLE_WORLD: Viewport = { lat: 12, lon: -20, zoom: 1.9 };
 
 /** The closest view that holds every position, but no closer than `maxZoom`. */

@@ -1,7 +1,7 @@
 import { geoMercator, type GeoProjection } from "d3-geo";
 
-import type { Position, Region } from "@/lib/geo";
 import { latitudeAt, limitLatitude, northingOf, wrapLongitude } from "@/lib/geo/mercator";
+import { type Position, RADIANS_PER_DEGREE, type Region } from "@/lib/geo/position";
 import type { Size } from "@/lib/size";
 
 /** At zoom 0 the world is this many points wide, and each level doubles that. */
@@ -9,7 +9,6 @@ export const WORLD_POINTS = 256;
 export const MAX_ZOOM = 19;
 
 const EQUATOR_M = 40_075_017;
-const RADIANS = Math.PI / 180;
 
 export interface Viewport extends Position {
   zoom: number;
@@ -33,7 +32,7 @@ export function limitZoom(zoom: number, size: Size): number {
 }
 
 export function metresPerPoint(lat: number, zoom: number): number {
-  return (EQUATOR_M / 360) * degreesPerPoint(zoom) * Math.cos(lat * RADIANS);
+  return (EQUATOR_M / 360) * degreesPerPoint(zoom) * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 /** Takes the short way round, so that places on both sides of 180° lie side by side. */
@@ -50,7 +49,7 @@ export function projectionOf(view: Viewport, size: Size): GeoProjection {
   return geoMercator()
     .rotate([-view.lon, 0])
     .center([0, view.lat])
-    .scale(1 / (degreesPerPoint(view.zoom) * RADIANS))
+    .scale(1 / (degreesPerPoint(view.zoom) * RADIANS_PER_DEGREE))
     .translate([size.width / 2, size.height / 2]);
 }
 

@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Circle, G, Path, Rect, Text } from "react-native-svg";
 
 import { usePalette } from "@/components/theme";
@@ -9,8 +10,8 @@ import { graticule } from "../lib/graticule";
 import { landOpacity, landPath } from "../lib/land";
 import { metresPerPoint, toScreen, type Viewport } from "../lib/viewport";
 
-// Labels keep clear of the summary at the top and of the scale bar at the bottom.
-const LABELS_CLEAR = { top: 110, bottom: 46, right: 60 };
+// In points, so that labels do not overlap the summary chip, the scale bar or the right edge.
+const LABEL_MARGIN = { top: 56, bottom: 46, right: 60 };
 
 interface Props extends Pick<MapViewProps, "size" | "here" | "coveredBelow"> {
   view: Viewport;
@@ -22,6 +23,8 @@ export function Ground({ view, settled, size, here, coveredBelow }: Props): Reac
   const palette = usePalette();
   const { width, height } = size;
   const { parallels, meridians } = graticule(view, size);
+  const minLabelY = useSafeAreaInsets().top + LABEL_MARGIN.top;
+  const maxLabelY = height - coveredBelow - LABEL_MARGIN.bottom;
   const grid = [
     ...parallels.map(({ at }) => `M0 ${at}H${width}`),
     ...meridians.map(({ at }) => `M${at} 0V${height}`),
@@ -29,6 +32,7 @@ export function Ground({ view, settled, size, here, coveredBelow }: Props): Reac
 
   // Projecting the coast is too slow for every frame, so a gesture moves the last projection.
   const land = useMemo(() => landPath(settled, size), [settled, size]);
+  const landLayerOpacity = Math.min(landOpacity(view.zoom), landOpacity(settled.zoom));
   const centre = toScreen(settled, view, size);
   const scale = 2 ** (view.zoom - settled.zoom);
   const shift = `translate(${centre.x - (scale * width) / 2} ${centre.y - (scale * height) / 2})`;
@@ -36,25 +40,25 @@ export function Ground({ view, settled, size, here, coveredBelow }: Props): Reac
   return (
     <Svg width={width} height={height}>
       <Rect width={width} height={height} fill={palette.recessed} />
-      <G opacity={Math.min(landOpacity(view.zoom), landOpacity(settled.zoom))}>
-        <Rect width={width} height={height} fill={palette.sea} />
-        <G transform={`${shift} scale(${scale})`}>
-          <Path d={land} fill={palette.land} stroke={palette.coast} strokeLinejoin="round" />
+      {landLayerOpacity > 0 && (
+        <G opacity={landLayerOpacity}>
+          <Rect width={width} height={height} fill={palette.sea} />
+          <G transform={`${shift} scale(${scale})`}>
+            <Path d={land} fill={palette.land} stroke={palette.coast} strokeLinejoin="round" />
+          </G>
         </G>
-      </G>
+      )}
       <Path d={grid.join("")} stroke={palette.grid} />
       <G fill={palette.secondary} fontFamily={TYPE.caption.fontFamily} fontSize={11}>
         {parallels
-          .filter(
-            ({ at }) => at > LABELS_CLEAR.top && at < height - coveredBelow - LABELS_CLEAR.bottom,
-          )
+          .filter(({ at }) => at > minLabelY && at < maxLabelY)
           .map(({ at, label }) => (
             <Text key={label} x={8} y={at + 15}>
               {label}
             </Text>
           ))}
         {meridians
-          .filter(({ at }) => at < width - LABELS_CLEAR.right)
+          .filter(({ at }) => at < width - LABEL_MARGIN.right)
           .map(({ at, label }) => (
             <Text key={label} x={at + 5} y={height - 8}>
               {label}

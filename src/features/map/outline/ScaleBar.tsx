@@ -6,13 +6,13 @@ import { themedStyles } from "@/components/theme";
 import { SPACE } from "@/constants/metrics";
 import { useArchiveState } from "@/features/records/hooks/use-archive-state";
 
-import { scaleBar } from "../lib/graticule";
+import { computeScaleBar } from "../lib/scale-bar";
 import type { Viewport } from "../lib/viewport";
 
 export function ScaleBar({ view, above }: { view: Viewport; above: number }): ReactNode {
   const styles = useStyles();
   const unit = useArchiveState((state) => state.prefs.stamp.altitudeUnit);
-  const { label, width } = scaleBar(view, unit);
+  const { label, width } = computeScaleBar(view, unit);
   return (
     <View
       accessible

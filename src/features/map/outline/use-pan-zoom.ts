@@ -8,7 +8,8 @@ import { panBy, type Viewport, zoomAround } from "../lib/viewport";
 const SETTLES_AFTER_MS = 120;
 const WHEEL_PIXELS_PER_LEVEL = 200;
 
-interface WheelTurn {
+/** The part of a DOM wheel event that zooming reads. React Native has no type for it. */
+interface MouseWheelEvent {
   deltaY: number;
   clientX: number;
   clientY: number;
@@ -21,7 +22,7 @@ interface PanZoom {
   settled: Viewport;
   jumpTo(view: Viewport): void;
   gesture: ComposedGesture;
-  onWheel(event: WheelTurn): void;
+  onWheel(event: MouseWheelEvent): void;
 }
 
 export function usePanZoom(
