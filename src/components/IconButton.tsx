@@ -13,13 +13,15 @@ export interface IconAction extends Action {
 
 interface Props extends IconAction {
   ground?: "filled" | "floating";
+  disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, ground }: Props): ReactNode {
+export function IconButton({ icon, label, onPress, ground, disabled }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.round, ground && styles[ground]]}
     >

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACE, TARGET } from "@/constants/metrics";
 
 import { AppText } from "./AppText";
+import { FullScreenModal } from "./FullScreenModal";
 import { themedStyles } from "./theme";
 
 interface Props extends PropsWithChildren {
@@ -18,14 +19,7 @@ export function Sheet({ title, body, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label={title} onClose={onClose}>
       <View style={styles.backdrop} onAccessibilityEscape={onClose}>
         <View
           style={{ flexGrow: 1, minHeight: top + TARGET }}
@@ -47,7 +41,7 @@ export function Sheet({ title, body, onClose, children }: Props): ReactNode {
           {children}
         </ScrollView>
       </View>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

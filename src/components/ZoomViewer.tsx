@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ResumableZoom } from "react-native-zoom-toolkit";
@@ -8,6 +8,7 @@ import { ResumableZoom } from "react-native-zoom-toolkit";
 import { SPACE } from "@/constants/metrics";
 import type { Size } from "@/lib/size";
 
+import { FullScreenModal } from "./FullScreenModal";
 import { IconButton } from "./IconButton";
 import { PhotoBadge } from "./PhotoBadge";
 import { useMeasuredSize } from "./use-measured-size";
@@ -22,14 +23,7 @@ export function ZoomViewer({ children, onClose }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const [box, onLayout] = useMeasuredSize();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Full-screen photo"
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label="Full-screen photo" onClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView
@@ -49,7 +43,7 @@ export function ZoomViewer({ children, onClose }: Props): ReactNode {
           <PhotoBadge icon="zoom-in" tone="secondary" label="Pinch or double-tap to zoom" />
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

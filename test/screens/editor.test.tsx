@@ -11,3 +11,13 @@ test("the editor offers no stamp settings for a locked stamp", async () => {
   expect(screen.getByText("This stamp can't be changed")).toBeOnTheScreen();
   expect(screen.queryByText("On the stamp")).toBeNull();
 });
+
+test.each([
+  ["Increase opacity", "75%"],
+  ["Decrease opacity", "65%"],
+])("%s changes the default opacity to %s", async (buttonName, expectedText) => {
+  await renderApp();
+  await press("Take photo");
+  await press(buttonName);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     paddingBottom: 9,
     paddingHorizontal: SPACE.md,
     textAlignVertical: "top",
+    // The label colour and the counter indicate focus, so the default focus ring is disabled.
     outlineStyle: "solid",
     outlineWidth: 0,
   },

@@ -60,6 +60,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: TARGET,
     paddingHorizontal: SPACE.sm,
     color: palette.text,
+    // `styles.focused` indicates focus, so the default focus ring is disabled.
     outlineStyle: "solid",
     outlineWidth: 0,
   },
