@@ -8,7 +8,7 @@ import { shotAt } from "../dev/samples/shot";
 import { MIDTOWN } from "../dev/stand-ins/location";
 import { graphics } from "./graphics";
 
-export const AFTERNOON = {
+const AFTERNOON = {
   createdAt: "2027-01-07T19:32:08.600Z",
   tzOffsetMin: -300,
   tzName: "America/New_York",

@@ -34,8 +34,11 @@ export function createFiles(disk: Disk, faults: ReadonlySet<Fault>): Files {
     readBytes: async (path) => bytesOf(read(disk, path)),
     readText: async (path) => read(disk, path).text(),
     async write(path, contents) {
+      const blob = new Blob([contents as BlobPart]);
+      // A failed write on a phone can leave a partial file, which the caller has to delete.
+      if (faults.has("write")) await disk.change([[path, blob.slice(0, blob.size / 2)]]);
       requireWritable(faults);
-      await disk.change([[path, new Blob([contents as BlobPart])]]);
+      await disk.change([[path, blob]]);
     },
     async move(from, to) {
       requireVacant(disk, to);

@@ -1,18 +1,20 @@
-import { App, expect, test } from "./app";
+import { expect, test } from "./app";
 
-test("an edit made in another time zone keeps the time of the capture", async ({ browser }) => {
-  const page = await browser.newPage({ timezoneId: undefined });
-  const app = new App(page);
+// Chromium allows one time zone override at a time, and this test sets its own.
+test.use({ timezoneId: "" });
+
+test("an edit made in another time zone keeps the time of the capture", async ({ app, page }) => {
   const devTools = await page.context().newCDPSession(page);
-  const travelTo = (timezoneId) => devTools.send("Emulation.setTimezoneOverride", { timezoneId });
+  const setTimeZone = (timezoneId) =>
+    devTools.send("Emulation.setTimezoneOverride", { timezoneId });
   await page.clock.setFixedTime(new Date("2027-01-07T18:20:08Z"));
   await app.open();
   await app.setSmallPhoto();
 
-  await travelTo("Asia/Kathmandu");
+  await setTimeZone("Asia/Kathmandu");
   await app.shoot("Stupa");
   await app.save();
-  await travelTo("America/St_Johns");
+  await setTimeZone("America/St_Johns");
   await app.button("Edit").click();
   await app.role("textbox", "Title").fill("Stupa steps");
   await app.save();
@@ -21,5 +23,4 @@ test("an edit made in another time zone keeps the time of the capture", async ({
   await app.button("Back").click();
   await app.shoot("Harbour");
   await expect(app.preview).toHaveAccessibleName(/Local 2027-01-07 14:50:08 -03:30/);
-  await page.close();
 });

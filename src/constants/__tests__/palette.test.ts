@@ -1,6 +1,8 @@
+import sharp from "sharp";
+
 import { contrast } from "@/lib/color";
 
-import { DARK, LIGHT } from "../palette";
+import { DARK, LIGHT, PHOTO_SCRIM } from "../palette";
 
 const TEXT_TONES = ["text", "secondary", "tertiary", "accent", "good", "warning"];
 const TONES_ON = {
@@ -19,6 +21,13 @@ const TONES_ON = {
   accentFill: ["onAccent"],
   text: ["page"],
 };
+
+/** Returns the #RRGGBB colour of the translucent CSS `color` over white. */
+async function compositeOverWhite(color) {
+  const image = sharp({ create: { width: 1, height: 1, channels: 4, background: color } });
+  const pixel = await image.flatten({ background: "white" }).raw().toBuffer();
+  return `#${pixel.toString("hex")}`;
+}
 
 test("contrast matches WCAG's well-known pairs", () => {
   expect(contrast("#000000", "#FFFFFF")).toBeCloseTo(21);
@@ -39,7 +48,7 @@ test.each([
 
 test.each(["text", "secondary", "warning", "accent"])(
   "%s text meets AA on the scrim over a white photo",
-  (tone) => {
-    expect(contrast(DARK[tone], "#3D3E41")).toBeGreaterThanOrEqual(4.5);
+  async (tone) => {
+    expect(contrast(DARK[tone], await compositeOverWhite(PHOTO_SCRIM))).toBeGreaterThanOrEqual(4.5);
   },
 );
