@@ -7,24 +7,35 @@ export interface Task {
   run(): void;
 }
 
-/** Work that a button starts. It ignores taps while it runs, and a failure becomes a toast. */
-export function useTask(work: () => Promise<unknown>): Task {
+interface TaskOptions {
+  /** The task stays busy for at least this long, unless it rejects. */
+  minDurationMs?: number;
+}
+
+/** Wraps `action` for a button. `run` is ignored while busy, and a rejection becomes a toast. */
+export function useTask(action: () => Promise<unknown>, { minDurationMs }: TaskOptions = {}): Task {
   const toasts = useToasts();
   const [busy, setBusy] = useState(false);
-  // The second tap of a double tap can land before the next render, so state alone is too slow.
-  const running = useRef(false);
+  // The second tap of a double tap can arrive before the render that updates `busy`.
+  const isRunning = useRef(false);
   return {
     busy,
     run() {
-      if (running.current) return;
-      running.current = true;
+      if (isRunning.current) return;
+      isRunning.current = true;
       setBusy(true);
-      void work()
+      const promises = [action()];
+      if (minDurationMs) promises.push(sleep(minDurationMs));
+      void Promise.all(promises)
         .catch(toasts.report)
         .finally(() => {
-          running.current = false;
+          isRunning.current = false;
           setBusy(false);
         });
     },
   };
+}
+
+function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }

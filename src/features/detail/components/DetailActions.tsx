@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -16,11 +16,15 @@ import type { PhotoRecord } from "@/features/records/lib/model";
 import { useArchive } from "@/features/records/stores/archive";
 import { saveToPhotos } from "@/features/records/usecases/send-photo";
 
+// A save can finish between the two taps of a double tap, which would add two copies to Photos.
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+const MIN_ACTION_WIDTH = 64;
+
 export function DetailActions({ record }: { record: PhotoRecord }): ReactNode {
   const { id } = record;
   const archive = useArchive();
   const share = useShare(id);
-  const save = useTask(() => saveToPhotos(archive, id));
+  const save = useTask(() => saveToPhotos(archive, id), { minDurationMs: DOUBLE_TAP_TIMEOUT_MS });
   const failed = record.renderState === "failed";
   return (
     <View style={styles.row}>
@@ -63,15 +67,24 @@ interface RoundActionProps extends IconAction {
 
 function RoundAction({ icon, label, primary, busy, ...rest }: RoundActionProps): ReactNode {
   const palette = usePalette();
+  const minWidth = MIN_ACTION_WIDTH * useWindowDimensions().fontScale;
   const color = primary ? palette.onAccent : palette.text;
   return (
-    <Touchable aria-label={label} aria-busy={busy} feedback="dim" style={styles.action} {...rest}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      feedback="dim"
+      style={[styles.action, { minWidth }]}
+      {...rest}
+    >
       <View
         style={[styles.disc, { backgroundColor: primary ? palette.accentFill : palette.control }]}
       >
         {busy ? <Spinner color={color} /> : <Icon name={icon} color={color} />}
       </View>
-      <AppText variant="tag">{label}</AppText>
+      <AppText variant="tag" style={styles.label}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
@@ -81,11 +94,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     rowGap: SPACE.sm,
-    columnGap: 8,
     marginTop: SPACE.md,
     paddingHorizontal: SPACE.xs,
   },
-  action: { flexGrow: 1, minWidth: 52, alignItems: "center", gap: SPACE.xs },
+  action: { flex: 1, alignItems: "center", gap: SPACE.xs },
+  label: { textAlign: "center" },
   disc: {
     width: TARGET,
     height: TARGET,

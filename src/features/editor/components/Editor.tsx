@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
+import { ConfirmButtons } from "@/components/ConfirmButtons";
 import { goBack } from "@/components/go-back";
 import { Header } from "@/components/Header";
 import { Screen } from "@/components/Screen";
@@ -67,8 +68,10 @@ export function Editor({ subject }: { subject: Subject }): ReactNode {
       </KeyboardAvoidingView>
       {askingToDiscard && (
         <Sheet {...QUESTIONS[subject.isNew ? "photo" : "changes"]} onClose={keepEditing}>
-          <Button label="Discard" icon="trash" onPress={discard.run} />
-          <Button label="Keep editing" kind="secondary" onPress={keepEditing} />
+          <ConfirmButtons
+            cancel={{ label: "Keep editing", onPress: keepEditing }}
+            confirm={{ label: "Discard", onPress: discard.run }}
+          />
         </Sheet>
       )}
     </Screen>

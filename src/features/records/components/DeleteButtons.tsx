@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Button } from "@/components/Button";
+import { ConfirmButtons } from "@/components/ConfirmButtons";
 import { useTask } from "@/components/use-task";
 
 import { useArchive } from "../stores/archive";
@@ -26,9 +26,10 @@ export function DeleteButtons({ id, onDeleted, onClose }: Props): ReactNode {
     onDeleted?.();
   });
   return (
-    <>
-      <Button label="Delete" icon="trash" busy={deletion.busy} onPress={deletion.run} />
-      <Button label="Cancel" kind="secondary" onPress={onClose} />
-    </>
+    <ConfirmButtons
+      cancel={{ label: "Cancel", onPress: onClose }}
+      confirm={{ label: "Delete", onPress: deletion.run }}
+      busy={deletion.busy}
+    />
   );
 }
