@@ -1,3 +1,5 @@
+import { splitGraphemes } from "unicode-segmenter/grapheme";
+
 export function zeroPad(value: number, digits: number): string {
   return String(value).padStart(digits, "0");
 }
@@ -7,8 +9,16 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-export function truncate(text: string, maxCharacters: number): string {
-  return Array.from(text).slice(0, maxCharacters).join("");
+/** Returns the longest prefix of `text` within `maxCodePoints` that splits no grapheme cluster. */
+export function truncateText(text: string, maxCodePoints: number): string {
+  let prefix = "";
+  let codePointCount = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    codePointCount += countCharacters(grapheme);
+    if (codePointCount > maxCodePoints) break;
+    prefix += grapheme;
+  }
+  return prefix;
 }
 
 /** Pasted line breaks, tabs, control characters and runs of spaces become one space. */

@@ -6,6 +6,9 @@ test.each([
   ["an insertion into a full field keeps its end", "abcde", "abXcde", "abcde"],
   ["a paste in the middle takes only the room left", "abc", "aWXYZbc", "aWXbc"],
   ["an emoji counts once and is never halved", "", "🧱🧱🧱🧱🧱🧱", "🧱🧱🧱🧱🧱"],
-])("%s", (_, before, after, kept) => {
-  expect(limitEdit(before, after, 5)).toBe(kept);
+  ["a flag that exceeds the limit is removed whole", "", "abcd🇳🇴", "abcd"],
+  ["a ZWJ sequence that exceeds the limit is removed whole", "abc", "abc👨‍👩‍👧‍👦", "abc"],
+  ["a combining mark typed into a full field keeps its base", "abcde", "abcde\u0301", "abcde"],
+])("%s", (_, before, after, expected) => {
+  expect(limitEdit(before, after, 5)).toBe(expected);
 });

@@ -1,14 +1,28 @@
-/**
- * Holds typed text to a number of code points. Only what was just typed or pasted is cut, so an
- * insertion in the middle of a full field does not push its end off.
- */
-export function limitEdit(before: string, after: string, limit: number): string {
-  const [was, now] = [Array.from(before), Array.from(after)];
-  if (now.length <= limit) return after;
+import { truncateText } from "@/lib/text";
 
-  let head = 0;
-  while (head < was.length && was[head] === now[head]) head++;
-  let tail = 0;
-  while (head + tail < was.length && was.at(-1 - tail) === now.at(-1 - tail)) tail++;
-  return [...now.slice(0, limit - tail), ...now.slice(now.length - tail)].join("");
+/**
+ * Limits `newText` to `maxCodePoints`. Only the inserted part is truncated, so an insertion in the
+ * middle of a full field keeps the suffix that `newText` shares with `oldText`.
+ */
+export function limitEdit(oldText: string, newText: string, maxCodePoints: number): string {
+  const oldCodePoints = Array.from(oldText);
+  const newCodePoints = Array.from(newText);
+  if (newCodePoints.length <= maxCodePoints) return newText;
+
+  const prefixLength = getCommonPrefixLength(oldCodePoints, newCodePoints);
+  const suffixLength = getCommonPrefixLength(
+    oldCodePoints.slice(prefixLength).reverse(),
+    newCodePoints.slice(prefixLength).reverse(),
+  );
+  const suffixIndex = newCodePoints.length - suffixLength;
+  const prefix = newCodePoints.slice(0, prefixLength).join("");
+  const insertion = newCodePoints.slice(prefixLength, suffixIndex).join("");
+  const suffix = newCodePoints.slice(suffixIndex).join("");
+  return prefix + truncateText(insertion, maxCodePoints - prefixLength - suffixLength) + suffix;
+}
+
+function getCommonPrefixLength(first: string[], second: string[]): number {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) length++;
+  return length;
 }

@@ -1,5 +1,5 @@
 import { sameSettings } from "@/features/stamp/lib/settings";
-import { toSingleLine, truncate } from "@/lib/text";
+import { toSingleLine, truncateText } from "@/lib/text";
 
 import type { Edits } from "./model";
 
@@ -8,8 +8,8 @@ export const NOTES_LIMIT = 1000;
 
 export function tidyText({ title, notes }: Edits): Pick<Edits, "title" | "notes"> {
   return {
-    title: truncate(toSingleLine(title), TITLE_LIMIT),
-    notes: truncate(notes.trim(), NOTES_LIMIT),
+    title: truncateText(toSingleLine(title), TITLE_LIMIT),
+    notes: truncateText(notes.trim(), NOTES_LIMIT),
   };
 }
 

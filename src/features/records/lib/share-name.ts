@@ -1,5 +1,5 @@
 import { disclosureOf, type Stamp } from "@/features/stamp/lib/disclosure";
-import { truncate } from "@/lib/text";
+import { truncateText } from "@/lib/text";
 import { wallClock } from "@/lib/time";
 
 // At four bytes a character, the whole name stays under the usual limit of 255 bytes.
@@ -9,8 +9,8 @@ const RESERVED_ON_WINDOWS = /^(con|prn|aux|nul|(com|lpt)[\d¹²³])$/i;
 /** A file name that is safe on every file system, and tells nothing that the stamp hides. */
 export function shareName(stamp: Stamp): string {
   const { title, clockOffsetMin } = disclosureOf(stamp);
-  const words = title?.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? ["Fixstamp"];
-  const name = truncate(words.join("-"), MAX_TITLE_CHARACTERS).replace(/-$/, "");
+  const words = title?.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [];
+  const name = truncateText(words.join("-"), MAX_TITLE_CHARACTERS).replace(/-$/, "") || "Fixstamp";
 
   if (clockOffsetMin === null) return `${name}${RESERVED_ON_WINDOWS.test(name) ? "_" : ""}.jpg`;
   const { date, time } = wallClock(stamp.shot.createdAt, clockOffsetMin);
