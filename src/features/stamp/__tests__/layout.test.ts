@@ -95,3 +95,8 @@ test.each(["overlay", "bar"])("with every field off there is no %s", async (layo
     plate: null,
   });
 });
+
+test("an overlay that is taller than the photo is positioned below it", async () => {
+  const { plate } = await layOut({}, { width: 6000, height: 600 });
+  expect(plate.y).toBeGreaterThanOrEqual(600);
+});

@@ -27,7 +27,8 @@ export function StampPreview({ stamp, photo, box, zoomable, children }: Props): 
   const { layout, plateUri, failed } = usePlatePreview(stamp, photo, pixelWidth);
   const size = fitInside(layout.canvas, box);
   const scale = size.width / layout.canvas.width;
-  const place = ({ x, y, width, height }: Rect): ViewStyle => ({
+  const hasStrip = layout.canvas.height > layout.photo.height;
+  const getRectStyle = ({ x, y, width, height }: Rect): ViewStyle => ({
     position: "absolute",
     left: x * scale,
     top: y * scale,
@@ -36,10 +37,10 @@ export function StampPreview({ stamp, photo, box, zoomable, children }: Props): 
   });
 
   return (
-    <View style={[styles.canvas, size]}>
-      <View style={place(layout.photo)}>{children}</View>
+    <View style={[styles.canvas, hasStrip && styles.stripBackground, size]}>
+      <View style={getRectStyle(layout.photo)}>{children}</View>
       {layout.plate && plateUri && (
-        <View style={place(layout.plate)}>
+        <View style={getRectStyle(layout.plate)}>
           <LocalImage uri={plateUri} fullSize />
         </View>
       )}
@@ -52,4 +53,6 @@ export function StampPreview({ stamp, photo, box, zoomable, children }: Props): 
 
 const styles = StyleSheet.create({
   canvas: { alignItems: "center", justifyContent: "center" },
+  // Transparent pixels are encoded as black in the JPEG.
+  stripBackground: { backgroundColor: "black" },
 });

@@ -51,8 +51,9 @@ export function layOutStamp(
     runs: shiftRuns(block, padX / scale, padY / scale),
   };
 
-  // On a thin panorama an overlay can be taller than the photo. The canvas then grows to hold it.
-  const canvasHeight = isBar ? height + plate.height : Math.max(height, plate.height + 2 * margin);
+  // An overlay that is taller than a panorama would hide it, so it gets its own strip like a bar.
+  const stripHeight = plate.height + 2 * margin;
+  const canvasHeight = isBar || stripHeight > height ? height + stripHeight : height;
   return {
     canvas: { width, height: canvasHeight },
     photo: { ...photo, y: atTop ? canvasHeight - height : 0 },
