@@ -25,6 +25,31 @@ test("a long press shares or deletes", async ({ app }) => {
   await expect(app.text("5 photos")).toBeVisible();
 });
 
+test("a double tap on the menu's Delete does not confirm the deletion", async ({ app }) => {
+  await app.open("/library?samples");
+  await app.card("Summit marker").click({ delay: 700 });
+  await app.inSheet("Delete").dblclick({ delay: 75 });
+  await app.settled();
+  await expect(app.text("Delete this photo?")).toBeVisible();
+  expect(await app.records()).toHaveLength(6);
+});
+
+test("the delete confirmation opens with focus on Cancel", async ({ app }) => {
+  await app.open("/library?samples");
+  await app.card("Summit marker").click();
+  await app.button("Delete").click();
+  await expect(app.inSheet("Cancel")).toBeFocused();
+});
+
+test("a drag at minimum zoom keeps the map at world scale", async ({ app, page }) => {
+  await app.open("/map");
+  await app.button("Zoom out").click();
+  await app.button("Zoom out").click();
+  await drag(page, [150, 150], [0, 400]);
+  await app.settled();
+  await expect(app.role("img", /^Scale/)).toHaveText("10,000 km");
+});
+
 test("the map follows the mouse, remembers where it was and fits all pins", async ({
   app,
   page,

@@ -9,6 +9,7 @@ export const WORLD_POINTS = 256;
 export const MAX_ZOOM = 19;
 
 const EQUATOR_M = 40_075_017;
+const MAX_WORLD_CENTER_LAT = 30;
 
 export interface Viewport extends Position {
   zoom: number;
@@ -29,6 +30,16 @@ export function zoomToSpan(degrees: number, points: number): number {
 
 export function limitZoom(zoom: number, size: Size): number {
   return Math.min(MAX_ZOOM, Math.max(zoomToSpan(360, size.width), zoom));
+}
+
+/**
+ * Limits the centre latitude of `view`, from ±30° at world scale to no limit at street scale.
+ * Mercator stretches the poles, so a wide viewport centred near one shows no land.
+ */
+export function clampCenterLatitude(view: Viewport, size: Size): Viewport {
+  const worldFraction = (size.width * degreesPerPoint(view.zoom)) / 360;
+  const maxLat = 90 - (90 - MAX_WORLD_CENTER_LAT) * worldFraction;
+  return { ...view, lat: Math.min(maxLat, Math.max(-maxLat, view.lat)) };
 }
 
 export function metresPerPoint(lat: number, zoom: number): number {

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 
 import type { Size } from "@/lib/size";
 
-import { panBy, type Viewport, zoomAround } from "../lib/viewport";
+import { clampCenterLatitude, panBy, type Viewport, zoomAround } from "../lib/viewport";
 
 const SETTLES_AFTER_MS = 120;
 const WHEEL_PIXELS_PER_LEVEL = 200;
@@ -33,25 +33,33 @@ export function usePanZoom(
   const [view, setView] = useState(initial);
   const [settled, setSettled] = useState(view);
 
-  const reportRest = useEffectEvent(onSettled);
+  const notifySettled = useEffectEvent(onSettled);
   useEffect(() => {
     if (view === settled) return;
     const timer = setTimeout(() => {
       setSettled(view);
-      reportRest(view);
+      notifySettled(view);
     }, SETTLES_AFTER_MS);
     return () => clearTimeout(timer);
   }, [view, settled]);
 
+  const updateView = useCallback(
+    (transform: (current: Viewport) => Viewport) =>
+      setView((current) => clampCenterLatitude(transform(current), size)),
+    [size],
+  );
+
   const gesture = useMemo(() => {
     const zoom = (levels: number, x: number, y: number): void =>
-      setView((current) => zoomAround(current, levels, { x, y }, size));
+      updateView((current) => zoomAround(current, levels, { x, y }, size));
     return Gesture.Simultaneous(
       Gesture.Pan()
         .runOnJS(true)
         .minDistance(4)
         .averageTouches(true)
-        .onChange(({ changeX: x, changeY: y }) => setView((current) => panBy(current, { x, y }))),
+        .onChange(({ changeX: x, changeY: y }) =>
+          updateView((current) => panBy(current, { x, y })),
+        ),
       Gesture.Pinch()
         .runOnJS(true)
         .onChange(({ scaleChange, focalX, focalY }) =>
@@ -63,7 +71,7 @@ export function usePanZoom(
         .maxDistance(16)
         .onStart(({ x, y }) => zoom(1, x, y)),
     );
-  }, [size]);
+  }, [size, updateView]);
 
   return {
     view,
@@ -77,7 +85,7 @@ export function usePanZoom(
     onWheel({ deltaY, clientX, clientY, currentTarget }) {
       const { left, top } = currentTarget.getBoundingClientRect();
       const anchor = { x: clientX - left, y: clientY - top };
-      setView((current) => zoomAround(current, -deltaY / WHEEL_PIXELS_PER_LEVEL, anchor, size));
+      updateView((current) => zoomAround(current, -deltaY / WHEEL_PIXELS_PER_LEVEL, anchor, size));
     },
   };
 }
