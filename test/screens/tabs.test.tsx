@@ -64,6 +64,35 @@ test("the map asks for location when its button is pressed, and drops a position
   expect(screen.queryByText(/^Here/)).toBeNull();
 });
 
+test("a double tap on Save to Photos exports one copy", async () => {
+  const phone = await renderApp();
+  await addPhoto("Gate");
+  await press("Save to Photos");
+  await press("Save to Photos");
+  expect(phone.exported).toHaveLength(1);
+});
+
+test("the Library links to a draft that was kept for later", async () => {
+  const phone = await renderApp();
+  phone.disk.free = 0;
+  await addPhoto("Gate");
+  await press("Keep for later");
+  expect(screen.getByText("1 photo not saved yet")).toBeOnTheScreen();
+
+  await press("Finish saving");
+  expect(screen.getByDisplayValue("Gate")).toBeOnTheScreen();
+});
+
+test("the Library heading shows the match count and the total during a search", async () => {
+  await renderApp();
+  await addPhoto("Gate");
+  await press("Back");
+  await press("Library");
+  fireEvent.changeText(screen.getByPlaceholderText("Search title, notes or MGRS"), "fence");
+  await wait();
+  expect(screen.getByText("0 of 1 photo")).toBeOnTheScreen();
+});
+
 test("a failed copy says so", async () => {
   const phone = await renderApp();
   phone.device.clipboard.copy = () => Promise.reject(new Error("Denied"));

@@ -6,7 +6,7 @@ const RECORDS = [
     notes: "Tenant's side,\n3 mm (approx.)",
     mgrs: "18T WL 85632 11326",
   },
-  { title: "Café Łódź", notes: "Große Straße", mgrs: null },
+  { title: "Café Łódź", notes: "Große Straße, Ærø, œuvre", mgrs: null },
   { title: "Trailhead", notes: "Тропа ΟΔΌΣ 北墙", mgrs: "30T UN 52489 80347" },
 ];
 
@@ -19,6 +19,8 @@ test.each([
   ["cafe lodz", [1]],
   ["cafe\u0301", [1]],
   ["strasse", [1]],
+  ["aero", [1]],
+  ["oeuvre", [1]],
   ["тропа οδος", [2]],
   ["北墙", [2]],
   ["(approx.)", [0]],

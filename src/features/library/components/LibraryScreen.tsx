@@ -13,24 +13,26 @@ import { GridSkeleton } from "./GridSkeleton";
 import { PhotoGrid } from "./PhotoGrid";
 import { RepairNotice } from "./RepairNotice";
 import { SearchBox } from "./SearchBox";
+import { UnsavedDraftNotice } from "./UnsavedDraftNotice";
 
 export function LibraryScreen(): ReactNode {
   const records = useArchiveState((state) => state.records);
-  const [typed, setTyped] = useState("");
-  const query = useDeferredValue(typed);
+  const [searchText, setSearchText] = useState("");
+  const query = useDeferredValue(searchText);
   const matches = useMemo(() => search(records, query), [records, query]);
-  // With the last photo goes the search box, and its text would hide the next photo taken.
-  if (records.length === 0 && typed !== "") setTyped("");
+  // An empty library hides the search box, so a leftover `searchText` would filter out new photos.
+  if (records.length === 0 && searchText !== "") setSearchText("");
 
   return (
     <Screen>
       <TabHeading
         title="Library"
-        aside={records.length > 0 ? countPhotos(matches.length) : undefined}
+        aside={records.length > 0 ? formatMatchCount(matches.length, records.length) : undefined}
       />
       <LibraryGate skeleton={<GridSkeleton />}>
         <RepairNotice />
-        {records.length > 0 && <SearchBox value={typed} onChange={setTyped} />}
+        <UnsavedDraftNotice />
+        {records.length > 0 && <SearchBox value={searchText} onChange={setSearchText} />}
         {matches.length > 0 ? (
           <PhotoGrid records={matches} query={query} />
         ) : records.length > 0 ? (
@@ -50,4 +52,9 @@ export function LibraryScreen(): ReactNode {
       </LibraryGate>
     </Screen>
   );
+}
+
+function formatMatchCount(matchCount: number, totalCount: number): string {
+  if (matchCount === totalCount) return countPhotos(totalCount);
+  return `${matchCount.toLocaleString("en-US")} of ${countPhotos(totalCount)}`;
 }

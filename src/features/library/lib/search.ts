@@ -5,8 +5,10 @@ type Searchable = Pick<PhotoRecord, "title" | "notes" | "mgrs">;
 // Latin, Greek and Cyrillic accents, Arabic vowel signs, and marks that take no room.
 const IGNORED = /[\u0300-\u036f\u064b-\u0652\ufe0f]|\p{Cf}/gu;
 
-// Letters whose accent does not come apart, and what phone keyboards put in for ' " and -.
+// Letters that NFKD does not decompose, and the smart punctuation of phone keyboards.
 const PLAIN_FORMS: Record<string, string> = {
+  Æ: "AE",
+  Œ: "OE",
   Ø: "O",
   Ł: "L",
   Đ: "D",
