@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 
+import { sleep } from "@/lib/sleep";
 import { useToasts } from "@/lib/toasts";
 
 export interface Task {
@@ -34,8 +35,4 @@ export function useTask(action: () => Promise<unknown>, { minDurationMs }: TaskO
         });
     },
   };
-}
-
-function sleep(durationMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }

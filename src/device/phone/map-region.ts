@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 import type { Region as NativeRegion } from "react-native-maps";
 
+import { clamp } from "@/lib/clamp";
 import type { Region } from "@/lib/geo";
 import { latitudeAt, northingOf } from "@/lib/geo/mercator";
 
@@ -13,7 +14,7 @@ const LAST_LATITUDE = 85;
  */
 export function toNativeRegion({ lat, lon, latDelta, lonDelta }: Region): NativeRegion {
   return {
-    latitude: Math.min(LAST_LATITUDE, Math.max(-LAST_LATITUDE, lat)),
+    latitude: clamp(lat, -LAST_LATITUDE, LAST_LATITUDE),
     longitude: lon,
     latitudeDelta: latDelta / 100,
     // At 360° the strip's two ends would meet, and Android would read it as no width at all.

@@ -1,3 +1,4 @@
+import { clamp } from "../clamp";
 import { RADIANS_PER_DEGREE } from "./position";
 
 /** Beyond the usual 85°, so that photos from near the poles still have a place on a map. */
@@ -8,7 +9,7 @@ export function wrapLongitude(lon: number): number {
 }
 
 export function limitLatitude(lat: number): number {
-  return Math.min(MAX_MAP_LAT, Math.max(-MAX_MAP_LAT, lat));
+  return clamp(lat, -MAX_MAP_LAT, MAX_MAP_LAT);
 }
 
 /** Spherical Mercator (Snyder 1987, equation 7-2a), in degrees of longitude. */

@@ -8,6 +8,7 @@ import { Row } from "@/components/Row";
 import { usePalette } from "@/components/theme";
 import { SPACE, TARGET } from "@/constants/metrics";
 import type { StampControlProps } from "@/features/stamp/components/StampChoice";
+import { clamp } from "@/lib/clamp";
 
 const MAX_PERCENT = 100;
 const STEP_PERCENT = 5;
@@ -19,7 +20,7 @@ export const OpacityRow = memo(function OpacityRow({
   const palette = usePalette();
 
   function setOpacity(percent: number): void {
-    onChange({ bgOpacity: Math.min(MAX_PERCENT, Math.max(0, Math.round(percent))) });
+    onChange({ bgOpacity: clamp(Math.round(percent), 0, MAX_PERCENT) });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { geoPath } from "d3-geo";
 import { feature } from "topojson-client";
 
+import { clamp } from "@/lib/clamp";
 import type { Size } from "@/lib/size";
 
 import { projectionOf, type Viewport } from "./viewport";
@@ -44,7 +45,7 @@ function decode(topology: Topology): Landmass[] {
 }
 
 export function landOpacity(zoom: number): number {
-  return Math.min(1, Math.max(0, (GONE_AT_ZOOM - zoom) / (GONE_AT_ZOOM - FADES_FROM_ZOOM)));
+  return clamp((GONE_AT_ZOOM - zoom) / (GONE_AT_ZOOM - FADES_FROM_ZOOM), 0, 1);
 }
 
 /** An SVG path of the land in view and one screen beyond, so that a drag finds it drawn. */

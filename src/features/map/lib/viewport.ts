@@ -1,5 +1,6 @@
 import { geoMercator, type GeoProjection } from "d3-geo";
 
+import { clamp } from "@/lib/clamp";
 import { latitudeAt, limitLatitude, northingOf, wrapLongitude } from "@/lib/geo/mercator";
 import { type Position, RADIANS_PER_DEGREE, type Region } from "@/lib/geo/position";
 import type { Size } from "@/lib/size";
@@ -29,7 +30,7 @@ export function zoomToSpan(degrees: number, points: number): number {
 }
 
 export function limitZoom(zoom: number, size: Size): number {
-  return Math.min(MAX_ZOOM, Math.max(zoomToSpan(360, size.width), zoom));
+  return clamp(zoom, zoomToSpan(360, size.width), MAX_ZOOM);
 }
 
 /**
@@ -39,7 +40,7 @@ export function limitZoom(zoom: number, size: Size): number {
 export function clampCenterLatitude(view: Viewport, size: Size): Viewport {
   const worldFraction = (size.width * degreesPerPoint(view.zoom)) / 360;
   const maxLat = 90 - (90 - MAX_WORLD_CENTER_LAT) * worldFraction;
-  return { ...view, lat: Math.min(maxLat, Math.max(-maxLat, view.lat)) };
+  return { ...view, lat: clamp(view.lat, -maxLat, maxLat) };
 }
 
 export function metresPerPoint(lat: number, zoom: number): number {

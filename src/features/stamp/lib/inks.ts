@@ -1,3 +1,4 @@
+import { clamp } from "@/lib/clamp";
 import { contrast } from "@/lib/color";
 
 import type { StampSettings } from "./settings";
@@ -35,7 +36,7 @@ export function inksFor({ textColor, layout, bgOpacity }: StampSettings): Inks {
   const ground = groundFor(textColor);
   const opacity = layout === "bar" ? 1 : bgOpacity / 100;
   const faded = (OUTLINE_FROM - opacity) / (OUTLINE_FROM - OUTLINE_FULL_AT);
-  const outline = Math.min(1, Math.max(0, faded));
+  const outline = clamp(faded, 0, 1);
   const text = { color: textColor, alpha: 1 };
   return {
     plate: { color: ground.plate, alpha: opacity },
